@@ -1,0 +1,25 @@
+// With the `u` flag, the surrogate range matches only surrogates that are not part of a pair.
+// SQLite bindings truncate at NUL, and a lone surrogate has no UTF-8 encoding.
+const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
+
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+export function isWithinLength(text: string, maxCodePointCount: number): boolean {
+  return text.length <= maxCodePointCount || countCodePoints(text) <= maxCodePointCount;
+}
+
+export function normalizeNotes(notes: string): string {
+  return notes.replace(UNSTORABLE_CHARACTERS, "");
+}
+
+export function normalizeTitle(title: string): string {
+  return normalizeNotes(title).replace(LINE_BREAKS, " ").trim();
+}
+
+/** Returns the first line of `text` that is not blank. */
+export function getFirstLine(text: string): string {
+  return text.trimStart().split(LINE_BREAKS, 1).join("");
+}

@@ -1,0 +1,33 @@
+import type { WeekStart } from "@/domain/localDate";
+import type { ThemePreference } from "@/domain/settings";
+
+export type RegionalSettings = {
+  /** A BCP 47 language tag. */
+  locale: string;
+  /** Null if the device does not report it, in which case `locale` decides. */
+  uses24HourClock: boolean | null;
+  weekStart: WeekStart;
+  timeZone: string | null;
+};
+
+export type HapticEffect = "light" | "medium" | "success";
+
+/** The features of the operating system that differ between platforms. */
+export interface Device {
+  readonly appVersion: string;
+  /** The stack presentation that shows the editor above the tabs. */
+  readonly editorPresentation: "modal" | "transparentModal";
+  /** Whether a modal screen extends under the status bar. An iOS page sheet starts below it. */
+  readonly isModalFullScreen: boolean;
+
+  getRegionalSettings(): RegionalSettings;
+  /** Applies `theme` to native dialogs and `backgroundColor` to the root view. */
+  applyTheme(theme: ThemePreference, backgroundColor: string): void;
+  hideSplashScreen(): void;
+  playHaptic(effect: HapticEffect): void;
+  /** Speaks `message` on platforms whose screen reader ignores `aria-live`. */
+  announceMessage(message: string): void;
+  openSystemSettings(): Promise<void>;
+  /** Restarts the JavaScript runtime. */
+  reloadApp(): Promise<void>;
+}
