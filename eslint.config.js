@@ -1,5 +1,5 @@
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 const typescriptEslint = require("typescript-eslint");
 
@@ -16,7 +16,7 @@ const LAYER_DEPENDENCIES = {
   screens: ["domain", "services", "format", "theme", "state", "components"],
   app: ["domain", "screens"],
   storage: ["domain", "services"],
-  platform: ["domain", "services", "theme", "components"],
+  platform: ["domain", "services", "theme", "components", "storage"],
 };
 
 const layerZones = Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies]) => ({
@@ -25,6 +25,57 @@ const layerZones = Object.entries(LAYER_DEPENDENCIES).map(([layer, dependencies]
   except: [layer, ...dependencies].map((directory) => `./${directory}`),
   message: `src/${layer} may import only: ${dependencies.join(", ") || "itself"}.`,
 }));
+
+const NETWORK_MESSAGE = "Shipped code must not use the network. See docs/privacy.md.";
+const ENVIRONMENT_MESSAGE =
+  "Shipped code must not branch on the environment. Pass a service from the entry point.";
+
+const RESTRICTED_GLOBALS = [
+  ...["fetch", "XMLHttpRequest", "WebSocket", "EventSource", "navigator"].map((name) => ({
+    name,
+    message: NETWORK_MESSAGE,
+  })),
+  ...["__DEV__", "process"].map((name) => ({ name, message: ENVIRONMENT_MESSAGE })),
+];
+
+const PUSH_FUNCTIONS = [
+  "addPushTokenListener",
+  "getDevicePushTokenAsync",
+  "getExpoPushTokenAsync",
+  "setAutoServerRegistrationEnabledAsync",
+  "subscribeToTopicAsync",
+  "unregisterForNotificationsAsync",
+  "unsubscribeFromTopicAsync",
+];
+
+const offlineRules = {
+  "no-restricted-globals": [
+    "error",
+    { globals: RESTRICTED_GLOBALS, checkGlobalObject: true, globalObjects: ["global"] },
+  ],
+  "no-restricted-imports": [
+    "error",
+    {
+      patterns: [
+        { group: ["expo/fetch", "expo-file-system", "expo-updates"], message: NETWORK_MESSAGE },
+        { group: ["expo-router/head"], message: "It publishes screens to Handoff and Spotlight." },
+      ],
+    },
+  ],
+  "no-restricted-syntax": [
+    "error",
+    {
+      selector: `Identifier[name=/^(${PUSH_FUNCTIONS.join("|")})$/]`,
+      message: "Push token and topic functions contact a server. Use local notifications.",
+    },
+    {
+      // A remote image or font needs only a URL.
+      selector:
+        ":matches(Literal[value=/^(http|ws)s?:/], TemplateElement[value.raw=/^(http|ws)s?:/])",
+      message: NETWORK_MESSAGE,
+    },
+  ],
+};
 
 module.exports = defineConfig([
   globalIgnores([
@@ -43,7 +94,11 @@ module.exports = defineConfig([
         "error",
         {
           groups: ["builtin", "external", "internal", ["parent", "sibling", "index"]],
-          pathGroups: [{ pattern: "@/**", group: "internal" }],
+          pathGroups: [
+            // A native module's mock must be registered before its library is imported.
+            { pattern: "{..,../..,../../..}/test/native-modules/*", group: "builtin" },
+            { pattern: "@/**", group: "internal" },
+          ],
           "newlines-between": "always",
           alphabetize: { order: "asc", caseInsensitive: true },
         },
@@ -71,6 +126,7 @@ module.exports = defineConfig([
     files: ["index.ts", "src/**"],
     ignores: TEST_FILES,
     rules: {
+      ...offlineRules,
       "import/no-restricted-paths": [
         "error",
         {
