@@ -51,8 +51,8 @@ export function countMonthsBetween(start: YearMonth, end: YearMonth): number {
   return toEpochMonth(end) - toEpochMonth(start);
 }
 
-export function getYear(dateOrMonth: LocalDate | YearMonth): number {
-  return Number(dateOrMonth.slice(0, 4));
+export function getYear(date: LocalDate): number {
+  return Number(date.slice(0, 4));
 }
 
 export function getYearMonth(date: LocalDate): YearMonth {

@@ -35,3 +35,7 @@ export function resolveInstant(date: LocalDate, time: LocalTime): Date {
 export function getStartOfDay(date: LocalDate): Instant {
   return resolveInstant(date, "00:00").toISOString();
 }
+
+export function getNextFullHour(instant: Date): LocalTime {
+  return dayjs(instant).add(1, "hour").format("HH:00");
+}

@@ -15,7 +15,7 @@ export type RepeatFrequency = (typeof REPEAT_FREQUENCIES)[number];
 export type ReminderOffset = (typeof REMINDER_OFFSETS)[number];
 
 export const reminderOffsetSchema = z.custom<ReminderOffset>((value) =>
-  REMINDER_OFFSETS.includes(value),
+  REMINDER_OFFSETS.some((offset) => offset === value),
 );
 export const instantSchema = z.string().datetime();
 const localDateSchema = z.string().refine(isLocalDate, "Choose a date from 1900 to 2999");

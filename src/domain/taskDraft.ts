@@ -59,7 +59,7 @@ export function validateDraft(draft: TaskDraft): DraftValidation {
   const issues = result.error?.issues ?? [];
   return {
     fields: result.data ?? null,
-    errors: Object.fromEntries(issues.map(({ path, message }) => [path[0], message])),
+    errors: Object.fromEntries(issues.map(({ path, message }) => [String(path[0]), message])),
   };
 }
 
@@ -75,4 +75,13 @@ export function hasRepeatChanged(original: TaskDraft, draft: TaskDraft): boolean
     original.repeatInterval !== draft.repeatInterval ||
     original.repeatEndDate !== draft.repeatEndDate
   );
+}
+
+/** Returns 0, which is out of range, for any `text` but a whole number. */
+export function parseInterval(text: string): number {
+  return /^\s*\d{1,9}\s*$/.test(text) ? Number(text) : 0;
+}
+
+export function getIntervalError(interval: number): string | undefined {
+  return taskFieldsSchema.shape.repeatInterval.safeParse(interval).error?.issues[0]?.message;
 }

@@ -23,3 +23,12 @@ export function normalizeTitle(title: string): string {
 export function getFirstLine(text: string): string {
   return text.trimStart().split(LINE_BREAKS, 1).join("");
 }
+
+/** Shortens `text` to `maxCodePointCount` code points, the last of which is an ellipsis. */
+export function truncateText(text: string, maxCodePointCount: number): string {
+  if (isWithinLength(text, maxCodePointCount)) {
+    return text;
+  }
+  const codePoints = Array.from(text).slice(0, maxCodePointCount - 1);
+  return `${codePoints.join("").trimEnd()}…`;
+}

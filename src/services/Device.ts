@@ -27,6 +27,8 @@ export interface Device {
   playHaptic(effect: HapticEffect): void;
   /** Speaks `message` on platforms whose screen reader ignores `aria-live`. */
   announceMessage(message: string): void;
+  /** Routes Android's back button to `handler`. Returns the function that restores it. */
+  interceptBackButton(handler: () => void): () => void;
   openSystemSettings(): Promise<void>;
   /** Restarts the JavaScript runtime. */
   reloadApp(): Promise<void>;
