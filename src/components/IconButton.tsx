@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
+
+import type { ColorName } from "@/theme/colorTokens";
+import { createCircleStyle, MIN_TOUCH_SIZE } from "@/theme/layoutTokens";
+
+import { Icon, type IconName } from "./Icon";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+type IconButtonProps = TouchableProps & {
+  label: string;
+  icon: IconName;
+  iconColor?: ColorName;
+  iconSize?: number;
+};
+
+export function IconButton({
+  label,
+  icon,
+  iconColor,
+  iconSize,
+  style,
+  ...touchableProps
+}: IconButtonProps): ReactElement {
+  return (
+    <Touchable {...touchableProps} aria-label={label} style={[styles.button, style]}>
+      <Icon name={icon} color={iconColor} size={iconSize} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({ button: createCircleStyle(MIN_TOUCH_SIZE) });

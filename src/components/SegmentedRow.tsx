@@ -1,0 +1,77 @@
+import SegmentedControl from "@react-native-segmented-control/segmented-control";
+import { startTransition, useOptimistic, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { cornerRadii, MIN_TOUCH_SIZE, spacingScale } from "@/theme/layoutTokens";
+import { useTheme } from "@/theme/useTheme";
+
+import { CardRow } from "./CardRow";
+import type { IconName } from "./Icon";
+
+const LABEL_FONT = { fontSize: 14, fontWeight: "500" } as const;
+
+type SegmentedRowProps<Value> = {
+  icon: IconName;
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  /** Resolves when the change has been stored or has failed. */
+  onChange: (value: Value) => Promise<void>;
+};
+
+export function SegmentedRow<Value>({
+  icon,
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedRowProps<Value>): ReactElement {
+  const { colorScheme, colorTokens } = useTheme();
+  const optionLabels = options.map((option) => option.label);
+  // The iOS control moves its own selection, and follows `selectedIndex` only when that changes.
+  // The optimistic value makes it change, and change back after a failed write.
+  const [selectedIndex, setSelectedIndex] = useOptimistic(
+    options.findIndex((option) => option.value === value),
+  );
+
+  function selectSegment(index: number): void {
+    const option = options[index];
+    if (option !== undefined) {
+      startTransition(() => {
+        setSelectedIndex(index);
+        return onChange(option.value);
+      });
+    }
+  }
+
+  return (
+    // A browser reports no selected segment, so the group's name includes the value.
+    <View role="group" aria-label={`${label}, ${optionLabels[selectedIndex]}`}>
+      <CardRow icon={icon} label={label} />
+      <SegmentedControl
+        values={optionLabels}
+        // Android uses these as the accessible names. The library's types omit the prop.
+        {...{ testIDS: optionLabels }}
+        selectedIndex={selectedIndex}
+        onChange={({ nativeEvent }) => selectSegment(nativeEvent.selectedSegmentIndex)}
+        appearance={colorScheme}
+        tintColor={colorTokens.primary}
+        backgroundColor={colorTokens.background}
+        fontStyle={{ ...LABEL_FONT, color: colorTokens.textSecondary }}
+        activeFontStyle={{ ...LABEL_FONT, color: colorTokens.onPrimary }}
+        sliderStyle={styles.slider}
+        style={styles.control}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  control: {
+    height: MIN_TOUCH_SIZE,
+    marginHorizontal: spacingScale.md,
+    marginBottom: spacingScale.md,
+    borderRadius: cornerRadii.card,
+  },
+  slider: { borderRadius: cornerRadii.card - 2 },
+});
