@@ -1,0 +1,1 @@
+export { MonthCalendarScreen as default } from "@/screens/calendar/MonthCalendarScreen";

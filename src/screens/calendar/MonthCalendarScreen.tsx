@@ -1,0 +1,103 @@
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AddTaskButton } from "@/components/AddTaskButton";
+import { MonthNavigation } from "@/components/calendar/MonthNavigation";
+import { Card } from "@/components/Card";
+import { ScreenHeader } from "@/components/ScreenHeader";
+import {
+  getDateInMonth,
+  getYear,
+  getYearMonth,
+  type LocalDate,
+  type YearMonth,
+} from "@/domain/localDate";
+import { listOpenTasksOnDate } from "@/domain/projection";
+import { getCalendarDate } from "@/domain/task";
+import { useDateFormatter } from "@/format/DateFormatter";
+import { useNow, useOpenTasks, useTasks, useToday } from "@/state/hooks";
+import { SCREEN_MARGIN } from "@/theme/layoutTokens";
+
+import { buildDayItems } from "./dayItems";
+import { MonthPager } from "./MonthPager";
+import { floatingControls } from "../common/floatingLayout";
+import type { ListItem } from "../common/listItems";
+import { TabScreen } from "../common/TabScreen";
+import { TaskCalendarGrid } from "../common/TaskCalendarGrid";
+import { useEditorNavigation } from "../common/useEditorNavigation";
+import { useSavedTaskReveal } from "../common/useSavedTaskReveal";
+import { VirtualizedTaskList } from "../common/VirtualizedTaskList";
+
+function useDayItems(date: LocalDate): ListItem[] {
+  const now = useNow();
+  const { formatDateHeading } = useDateFormatter();
+  const allOpenTasks = useOpenTasks();
+  const doneTasks = useTasks({ type: "doneOnCalendarDate", date });
+  const openTasks = listOpenTasksOnDate(allOpenTasks, date, now.date);
+  return buildDayItems(
+    { date, title: formatDateHeading(date, now.date), openTasks, doneTasks },
+    now,
+  );
+}
+
+export function MonthCalendarScreen(): ReactElement {
+  const today = useToday();
+  const { formatMonthName, formatShortDate } = useDateFormatter();
+  const { openNewTask } = useEditorNavigation();
+  // Null stands for today, so that the selection moves on at midnight.
+  const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
+  const selectedDate = pickedDate ?? today;
+  const items = useDayItems(selectedDate);
+  const savedTaskReveal = useSavedTaskReveal((task) => {
+    const date = getCalendarDate(task);
+    return date === null
+      ? "Saved to “No date” in Tasks"
+      : `Saved to ${formatShortDate(date, today)}`;
+  });
+  const month = getYearMonth(selectedDate);
+
+  function selectDate(date: LocalDate): void {
+    setPickedDate(date === today ? null : date);
+  }
+
+  function selectMonth(nextMonth: YearMonth): void {
+    selectDate(nextMonth === getYearMonth(today) ? today : getDateInMonth(nextMonth, 1));
+  }
+
+  return (
+    <TabScreen>
+      <ScreenHeader title={formatMonthName(selectedDate)} subtitle={String(getYear(selectedDate))}>
+        <MonthNavigation
+          month={month}
+          onChangeMonth={selectMonth}
+          onSelectToday={() => selectDate(today)}
+        />
+      </ScreenHeader>
+      <VirtualizedTaskList
+        items={items}
+        collapsesOnToggle={false}
+        revealRequest={savedTaskReveal}
+        header={
+          <Card style={styles.monthCard}>
+            <MonthPager
+              month={month}
+              onChangeMonth={selectMonth}
+              renderMonth={(pageMonth) => (
+                <TaskCalendarGrid
+                  month={pageMonth}
+                  selectedDate={selectedDate}
+                  onSelectDate={selectDate}
+                />
+              )}
+            />
+          </Card>
+        }
+      />
+      <View style={floatingControls}>
+        <AddTaskButton onPress={() => openNewTask(selectedDate)} />
+      </View>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({ monthCard: { marginHorizontal: SCREEN_MARGIN } });

@@ -1,0 +1,113 @@
+import { useRef, type ReactElement } from "react";
+import { View, type TextInput } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useStore } from "zustand";
+
+import { AddTaskButton } from "@/components/AddTaskButton";
+import { FieldMessage } from "@/components/FieldMessage";
+import { IconButton } from "@/components/IconButton";
+import { ThemedTextInput } from "@/components/ThemedTextInput";
+import { toLocalDate } from "@/domain/localTime";
+import { createDraft, validateDraft } from "@/domain/taskDraft";
+import { useRuntime, useToday } from "@/state/hooks";
+import { createThemedStyles } from "@/theme/createThemedStyles";
+import {
+  centeredRow,
+  FLOATING_BUTTON_SIZE,
+  FLOATING_SHADOW,
+  SCREEN_MARGIN,
+  spacingScale,
+} from "@/theme/layoutTokens";
+
+import { floatingControls, useTabBarHeight } from "../common/floatingLayout";
+import { useEditorNavigation } from "../common/useEditorNavigation";
+
+/** The field that adds a task for today, and the "+" button that opens the editor. */
+export function QuickAddBar(): ReactElement {
+  const styles = useStyles();
+  const { commands, editing, services } = useRuntime();
+  const { openNewTask } = useEditorNavigation();
+  const tabBarHeight = useTabBarHeight();
+  const inputRef = useRef<TextInput>(null);
+  const text = useStore(editing.store, (state) => state.quickAddText);
+  const { fields, errors } = validateDraft(createDraft(text, useToday()));
+  const hasText = text.trim() !== "";
+
+  async function submitText(): Promise<void> {
+    if (fields === null) {
+      return;
+    }
+    editing.setQuickAddText("");
+    inputRef.current?.focus();
+    const changeSet = await commands.addTask({ ...fields, dueDate: toLocalDate(new Date()) });
+    if (changeSet === null) {
+      editing.restoreQuickAddText(text);
+    } else {
+      services.device.playHaptic("success");
+      editing.setSavedTask(changeSet.after[0]);
+    }
+  }
+
+  return (
+    <KeyboardStickyView offset={{ opened: tabBarHeight }} style={styles.bar}>
+      <View style={styles.field}>
+        {hasText && errors.title !== undefined && (
+          <FieldMessage message={errors.title} style={styles.error} />
+        )}
+        <View style={centeredRow}>
+          <ThemedTextInput
+            ref={inputRef}
+            aria-label="Add a task for today"
+            placeholder="Add a task for today"
+            value={text}
+            onChangeText={(quickAddText) => editing.setQuickAddText(quickAddText)}
+            onSubmitEditing={() => void submitText()}
+            submitBehavior="submit"
+            enterKeyHint="done"
+            style={styles.input}
+          />
+          {hasText && (
+            <IconButton
+              label="Add for today"
+              icon="arrow-up"
+              iconColor="primary"
+              disabled={fields === null}
+              onPress={() => void submitText()}
+              style={styles.submitButton}
+            />
+          )}
+        </View>
+      </View>
+      <AddTaskButton onPress={() => openNewTask(toLocalDate(new Date()), "quickAdd")} />
+    </KeyboardStickyView>
+  );
+}
+
+const FIELD_PADDING = spacingScale.lg + spacingScale.xs;
+
+const useStyles = createThemedStyles((colorTokens) => ({
+  bar: {
+    ...floatingControls,
+    start: SCREEN_MARGIN,
+    flexDirection: "row",
+    alignItems: "flex-end",
+    gap: spacingScale.md,
+  },
+  field: {
+    flex: 1,
+    borderRadius: FLOATING_BUTTON_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colorTokens.outline,
+    backgroundColor: colorTokens.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  error: { paddingHorizontal: FIELD_PADDING, paddingTop: spacingScale.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: FLOATING_BUTTON_SIZE - 2,
+    paddingStart: FIELD_PADDING,
+    paddingEnd: spacingScale.sm,
+  },
+  submitButton: { marginEnd: 5, backgroundColor: colorTokens.primaryContainer },
+}));
