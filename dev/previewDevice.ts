@@ -1,0 +1,35 @@
+import { getRegionalSettings } from "@/platform/getRegionalSettings";
+import type { Device } from "@/services/Device";
+
+import { version } from "../package.json";
+
+export const previewDevice: Device = {
+  appVersion: version,
+  // In a browser, "modal" hides the tabs, and their lists lose their layout.
+  editorPresentation: "transparentModal",
+  isModalFullScreen: true,
+  getRegionalSettings,
+
+  applyTheme(theme, backgroundColor) {
+    document.documentElement.style.colorScheme = theme === "system" ? "light dark" : theme;
+    document.body.style.backgroundColor = backgroundColor;
+  },
+
+  // A browser has no splash screen and no haptics, and it reads `aria-live` regions itself.
+  hideSplashScreen() {},
+  playHaptic() {},
+  announceMessage() {},
+
+  interceptBackButton(handler) {
+    const handleKeyDown = (event: KeyboardEvent): void => {
+      if (event.key === "Escape") {
+        handler();
+      }
+    };
+    window.addEventListener("keydown", handleKeyDown, { capture: true });
+    return () => window.removeEventListener("keydown", handleKeyDown, { capture: true });
+  },
+
+  openSystemSettings: () => Promise.reject(new Error("A browser has no system settings to open")),
+  reloadApp: () => Promise.resolve(window.location.reload()),
+};
