@@ -5,7 +5,15 @@ import {
   nativeSystemUi,
 } from "../../test/native-modules/expoDeviceModules";
 
-import { AccessibilityInfo, Appearance, Linking, Platform, processColor } from "react-native";
+import {
+  AccessibilityInfo,
+  Appearance,
+  BackHandler,
+  DeviceEventEmitter,
+  Linking,
+  Platform,
+  processColor,
+} from "react-native";
 
 import { phoneDevice } from "./phoneDevice";
 
@@ -60,6 +68,24 @@ test("announces a message on iOS only", () => {
     Platform.select({ ios: [["Deleted"]], android: [] }),
   );
 });
+
+if (Platform.OS === "android") {
+  test("keeps the back button from earlier listeners until it is restored", () => {
+    const navigateBack = jest.fn(() => true);
+    const handler = jest.fn();
+    BackHandler.addEventListener("hardwareBackPress", navigateBack);
+
+    const restoreBackButton = phoneDevice.interceptBackButton(handler);
+    DeviceEventEmitter.emit("hardwareBackPress");
+    expect(handler).toHaveBeenCalledTimes(1);
+    expect(navigateBack).not.toHaveBeenCalled();
+
+    restoreBackButton();
+    DeviceEventEmitter.emit("hardwareBackPress");
+    expect(handler).toHaveBeenCalledTimes(1);
+    expect(navigateBack).toHaveBeenCalledTimes(1);
+  });
+}
 
 test("opens the system settings, and passes a failure on", async () => {
   jest.mocked(Linking.openSettings).mockRejectedValueOnce(new Error("No settings activity"));

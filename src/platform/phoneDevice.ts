@@ -3,7 +3,7 @@ import Constants from "expo-constants";
 import * as Haptics from "expo-haptics";
 import * as SplashScreen from "expo-splash-screen";
 import * as SystemUI from "expo-system-ui";
-import { AccessibilityInfo, Appearance, Linking, Platform } from "react-native";
+import { AccessibilityInfo, Appearance, BackHandler, Linking, Platform } from "react-native";
 
 import type { Device, HapticEffect } from "@/services/Device";
 
@@ -34,6 +34,13 @@ export const phoneDevice: Device = {
     if (Platform.OS === "ios") {
       AccessibilityInfo.announceForAccessibility(message);
     }
+  },
+  interceptBackButton(handler) {
+    const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+      handler();
+      return true;
+    });
+    return () => subscription.remove();
   },
   openSystemSettings: () => Linking.openSettings(),
   reloadApp: () => reloadAppAsync(),
