@@ -5,12 +5,13 @@ import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 
 import { createDevControls } from "./devControls";
+import { guardBrowserBack } from "./guardBrowserBack";
 import { previewDateTimePicker } from "./pickers/previewDateTimePicker";
 import { previewDevice } from "./previewDevice";
 import { PreviewFrame } from "./PreviewFrame";
 import { createPreviewNotifier } from "./previewNotifier";
 import { PreviewRepository } from "./PreviewRepository";
-import { suppressClicksAfterDrags } from "./suppressClicksAfterDrags";
+import { suppressStrayClicks } from "./suppressStrayClicks";
 
 const repository = new PreviewRepository();
 const notifier = createPreviewNotifier();
@@ -29,7 +30,8 @@ runtime.loadStore.subscribe(({ status }) => {
   }
 });
 
-suppressClicksAfterDrags();
+suppressStrayClicks();
+guardBrowserBack(runtime.editing);
 registerRootComponent(() => (
   <PreviewFrame runtime={runtime} notifier={notifier} devControls={devControls} />
 ));

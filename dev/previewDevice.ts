@@ -10,8 +10,7 @@ export const previewDevice: Device = {
   isModalFullScreen: true,
   getRegionalSettings,
 
-  applyTheme(theme, backgroundColor) {
-    document.documentElement.style.colorScheme = theme === "system" ? "light dark" : theme;
+  applyTheme(_theme, backgroundColor) {
     document.body.style.backgroundColor = backgroundColor;
   },
 

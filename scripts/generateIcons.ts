@@ -32,7 +32,6 @@ const ICON_VARIANTS: Record<string, IconVariant> = {
   "icon-notification.png": { size: 96, logoScale: 0.9, logoColor: "white" },
   "splash-light.png": { ...SPLASH_ICON, logoColor: light.primary },
   "splash-dark.png": { ...SPLASH_ICON, logoColor: dark.primary },
-  "logo.png": { size: 192, logoScale: 1, logoColor: "white" },
   "favicon.png": {
     size: 48,
     logoScale: 0.74,

@@ -6,7 +6,7 @@ import { getDateInMonth, getYear, getYearMonth, type LocalDate } from "@/domain/
 import { useDateFormatter } from "@/format/DateFormatter";
 import { TaskCalendarGrid } from "@/screens/common/TaskCalendarGrid";
 import type { DatePickerRequest } from "@/services/DateTimePicker";
-import { useToday } from "@/state/hooks";
+import { useToday } from "@/state/runtimeHooks";
 import { centeredRow, spacingScale } from "@/theme/layoutTokens";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";

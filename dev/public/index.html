@@ -24,6 +24,13 @@
       textarea {
         outline: none;
       }
+      /* As on a phone, scroll bars take no space, and an unfocused tab is not drawn. */
+      * {
+        scrollbar-width: none;
+      }
+      [data-testid="tab-screen"][inert] {
+        content-visibility: hidden;
+      }
     </style>
   </head>
   <body>

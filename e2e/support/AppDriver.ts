@@ -2,6 +2,8 @@ import { expect, type Locator, type Page } from "@playwright/test";
 
 import type { DevControls } from "../../dev/devControls";
 
+const DRAG_STEP_COUNT = 12;
+
 function matchLeadingName(name: string) {
   return new RegExp(`^${name.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}(,|$)`);
 }
@@ -112,12 +114,30 @@ export class AppDriver {
     await target.hover();
     const { x, y, width, height } = (await target.boundingBox())!;
     await this.page.mouse.down();
-    await this.page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 12 });
+    await this.page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, {
+      steps: DRAG_STEP_COUNT,
+    });
   }
 
   async swipeHorizontally(target: Locator, deltaX = -160) {
     await this.startDrag(target, deltaX);
     await this.page.mouse.up();
+  }
+
+  async swipeByTouch(target: Locator, deltaX: number, deltaY: number) {
+    await target.tap({ trial: true });
+    const { x, y, width, height } = (await target.boundingBox())!;
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let step = 0; step <= DRAG_STEP_COUNT; step += 1) {
+      const progress = step / DRAG_STEP_COUNT;
+      await session.send("Input.dispatchTouchEvent", {
+        type: step === 0 ? "touchStart" : "touchMove",
+        touchPoints: [
+          { x: x + width / 2 + deltaX * progress, y: y + height / 2 + deltaY * progress },
+        ],
+      });
+    }
+    await session.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
   }
 
   /** Maps each mounted section's title to its task titles, in visual order. */

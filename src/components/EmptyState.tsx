@@ -1,20 +1,15 @@
 import type { ReactElement } from "react";
-import { Image, View } from "react-native";
+import { View } from "react-native";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { centeredContent, createCircleStyle, spacingScale } from "@/theme/layoutTokens";
-import { useTheme } from "@/theme/useTheme";
 
 import { Button } from "./Button";
 import { Icon, type IconName } from "./Icon";
 import { ThemedText } from "./ThemedText";
-import logo from "../../assets/logo.png";
-
-const GLYPH_SIZE = 44;
 
 export type EmptyStateProps = {
-  /** Defaults to the app's logo. */
-  icon?: IconName;
+  icon: IconName;
   title?: string;
   message: string;
   /** The technical cause of an error. */
@@ -31,15 +26,10 @@ export function EmptyState({
   action,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const { colorTokens } = useTheme();
   return (
     <View style={styles.container}>
-      <View aria-hidden style={styles.badge}>
-        {icon ? (
-          <Icon name={icon} color="primary" size={GLYPH_SIZE} />
-        ) : (
-          <Image source={logo} tintColor={colorTokens.primary} style={styles.logo} />
-        )}
+      <View style={styles.badge}>
+        <Icon name={icon} color="primary" size={44} />
       </View>
       {title !== undefined && (
         <ThemedText role="heading" variant="title" style={styles.text}>
@@ -62,6 +52,5 @@ export function EmptyState({
 const useStyles = createThemedStyles((colorTokens) => ({
   container: { ...centeredContent, flexGrow: 1, gap: spacingScale.lg, padding: spacingScale.xl },
   badge: { ...createCircleStyle(96), backgroundColor: colorTokens.primaryContainer },
-  logo: { width: GLYPH_SIZE, height: GLYPH_SIZE },
   text: { maxWidth: "100%", textAlign: "center" },
 }));

@@ -1,6 +1,6 @@
-// With the `u` flag, the surrogate range matches only surrogates that are not part of a pair.
-// SQLite bindings truncate at NUL, and a lone surrogate has no UTF-8 encoding.
-const UNSTORABLE_CHARACTERS = /[\0\uD800-\uDFFF]/gu;
+// SQLite bindings truncate at NUL, and a lone surrogate has no UTF-8 encoding. The group captures
+// a complete surrogate pair, which is kept.
+const UNSTORABLE_CHARACTERS = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\0\uD800-\uDFFF]/g;
 const LINE_BREAKS = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/g;
 
 export function countCodePoints(text: string): number {
@@ -12,7 +12,7 @@ export function isWithinLength(text: string, maxCodePointCount: number): boolean
 }
 
 export function normalizeNotes(notes: string): string {
-  return notes.replace(UNSTORABLE_CHARACTERS, "");
+  return notes.replace(UNSTORABLE_CHARACTERS, "$1");
 }
 
 export function normalizeTitle(title: string): string {

@@ -2,6 +2,7 @@ import { readFileSync, writeFileSync } from "node:fs";
 
 import { NewerSchemaError } from "@/services/Repository";
 
+import { suspendNextCall } from "../../test/logic/Breakpoint";
 import { buildFields } from "../../test/logic/builders";
 import { spyOnWarnings } from "../../test/logic/spyOnWarnings";
 import { launchApp, TestApp } from "../../test/logic/TestApp";
@@ -139,4 +140,15 @@ describe("a failed load", () => {
     expect(app.readTaskRows()).toEqual([DENTIST]);
     expect(app.listPendingTaskIds()).toEqual([DENTIST.id]);
   });
+});
+
+test("a foreground event during a repeated load keeps the pending notifications", async () => {
+  const app = await launchApp([DENTIST]);
+  const breakpoint = suspendNextCall(app.repository, "listTasks");
+  void app.runtime.load();
+  await breakpoint.reached;
+
+  await app.enterForeground();
+
+  expect(app.listPendingTaskIds()).toEqual([DENTIST.id]);
 });

@@ -83,3 +83,16 @@ test("a failed request can be repeated", async () => {
   await requestPermission(app);
   expect(app.listPendingTaskIds()).toEqual([DENTIST.id]);
 });
+
+test("a second request while the permission prompt is open shows no second prompt", async () => {
+  const app = await launchApp([], { permission: "undetermined" });
+  // Android reports the first refusal as undetermined, and treats a second one as permanent.
+  app.notifier.promptResult = "undetermined";
+  jest.spyOn(app.notifier, "requestPermission");
+
+  app.runtime.permission.request();
+  app.runtime.permission.request();
+  await app.waitUntilIdle();
+
+  expect(app.notifier.requestPermission).toHaveBeenCalledTimes(1);
+});

@@ -145,3 +145,12 @@ describe("after deleting Buy milk and completing Pill", () => {
     expect(listUndoEntries()).toEqual(["delete Buy milk", "complete Pill"]);
   });
 });
+
+test("deleting all done tasks drops the undo entries of their series", async () => {
+  const app = await launchApp([PILL, { ...TRAIN, seriesId: PILL.seriesId }]);
+  await app.runCommand("deleteTask", PILL.id, "occurrence");
+
+  await app.runCommand("deleteDoneTasks");
+
+  expect(app.runtime.undoStack.store.getState()).toHaveLength(0);
+});

@@ -72,3 +72,12 @@ test("an open editor shows the message itself, until a retry succeeds", async ()
   await app.runCommand("addTask", buildFields(MILK));
   expect(editing.store.getState().errorMessage).toBeNull();
 });
+
+test("the message of a failed write survives the write queued behind it", async () => {
+  const app = await launchApp([MILK, PILL]);
+  app.connection.failStatement(0);
+
+  await Promise.all([MILK, PILL].map(({ id }) => app.runCommand("completeTask", id)));
+
+  expect(app.getNotice()).toEqual(SAVE_FAILURE_NOTICE);
+});

@@ -9,6 +9,7 @@ import { logFailure } from "./logFailure";
 export class PermissionController {
   readonly store = createStore<NotificationPermission | null>(() => null);
   private readonly mutex = new Mutex();
+  private isPrompting = false;
 
   /** @param onUpdate Called after each `refresh` and `request`, even a failed one. */
   constructor(
@@ -20,10 +21,17 @@ export class PermissionController {
     this.update(() => this.notifier.getPermission());
   }
 
-  /** Shows the system prompt, unless the user has already answered it. */
+  /** Shows the system prompt, unless it is showing or the user has already answered it. */
   request(): void {
-    if ((this.store.getState() ?? "undetermined") === "undetermined") {
-      this.update(() => this.notifier.requestPermission());
+    if (!this.isPrompting && (this.store.getState() ?? "undetermined") === "undetermined") {
+      this.isPrompting = true;
+      this.update(async () => {
+        try {
+          return await this.notifier.requestPermission();
+        } finally {
+          this.isPrompting = false;
+        }
+      });
     }
   }
 

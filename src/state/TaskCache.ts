@@ -10,7 +10,7 @@ import type { Repository } from "@/services/Repository";
 // The default scheduler is a timer, which shows each change one frame late.
 notifyManager.setScheduler(queueMicrotask);
 
-type QueryDefinition<Data> = { queryKey: QueryKey; queryFn: () => Promise<Data> };
+export type QueryDefinition<Data> = { queryKey: QueryKey; queryFn: () => Promise<Data> };
 
 export const OPEN_TASKS: TaskFilter = { type: "open" };
 
@@ -83,10 +83,14 @@ export class TaskCache {
     }
   }
 
-  /** Discards or rereads every cached result, and loads the lists of `filters`. */
+  /** Marks every cached result as stale, and rereads those in use and the lists of `filters`. */
   async reload(filters: readonly TaskFilter[]): Promise<void> {
     this.unreadableIdsStore.setState(new Set(), true);
-    this.queryClient.removeQueries({ predicate: (query) => query.getObserversCount() === 0 });
+    // A query that failed would throw its error again instead of reading.
+    this.queryClient.removeQueries({
+      type: "inactive",
+      predicate: ({ state }) => state.error !== null,
+    });
     await this.invalidate([]);
     await Promise.all(
       filters.map((filter) => this.queryClient.fetchQuery(this.getListQuery(filter))),

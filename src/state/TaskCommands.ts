@@ -89,7 +89,7 @@ export class TaskCommands {
     const { repository, taskCache, undoStack } = this.dependencies;
     return this.enqueue(async () => {
       await repository.deleteDoneTasks();
-      undoStack.removeCompletions();
+      undoStack.removeHistoryEntries();
       taskCache.removeDoneTasks();
       return true as const;
     });

@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
-import { areChangeSetsRelated, type ChangeSet } from "@/domain/changeSet";
+import { areChangeSetsRelated, listAffectedTasks, type ChangeSet } from "@/domain/changeSet";
+import type { Task } from "@/domain/task";
 
 import { SNACKBAR_DURATION_MS } from "./Notices";
 import { Timeout } from "./Timeout";
@@ -32,13 +33,14 @@ export class UndoStack {
     );
   }
 
-  /** Drops the entries that depend on a done task. */
-  removeCompletions(): void {
-    for (const { command, changeSet } of this.store.getState()) {
-      if (command === "complete") {
-        this.removeRelatedEntries(changeSet);
-      }
-    }
+  /** Drops the entries that involve a done task, or a series, which may have done tasks. */
+  removeHistoryEntries(): void {
+    const isIndependent = (task: Task): boolean => task.status === "open" && task.seriesId === null;
+    this.setEntries(
+      this.store
+        .getState()
+        .filter((entry) => listAffectedTasks(entry.changeSet).every(isIndependent)),
+    );
   }
 
   restartExpiry(): void {

@@ -6,16 +6,15 @@ import { logFailure } from "./logFailure";
 export class WriteQueue {
   private readonly mutex = new Mutex();
 
-  /** @param setErrorMessage Receives the `failureMessage` of a failed write, or null on success. */
+  /** @param setErrorMessage Receives null for each new write, then the message of a failure. */
   constructor(private readonly setErrorMessage: (message: string | null) => void) {}
 
   /** Resolves to the result of `write`, or to null if it failed. Never rejects. */
   enqueue<Result>(failureMessage: string, write: () => Promise<Result>): Promise<Result | null> {
+    this.setErrorMessage(null);
     return this.mutex.runExclusive(async () => {
       try {
-        const result = await write();
-        this.setErrorMessage(null);
-        return result;
+        return await write();
       } catch (error) {
         logFailure("Database write", error);
         this.setErrorMessage(failureMessage);

@@ -98,3 +98,11 @@ test.each([
     }
   },
 );
+
+test("overlapping open calls migrate the database once", async () => {
+  const { repository } = createStorage();
+
+  const results = await Promise.allSettled([repository.open(), repository.open()]);
+
+  expect(results).toEqual([{ status: "fulfilled" }, { status: "fulfilled" }]);
+});

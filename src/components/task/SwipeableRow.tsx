@@ -47,14 +47,20 @@ export function SwipeableRow({
     if (exit === undefined) {
       return undefined;
     }
-    const { width = 0, height = 0 } = contentRef.current?.getBoundingClientRect() ?? {};
-    if (exit.type === "slide") {
-      translateX.set(withTiming(-width, EXIT_TIMING));
-    }
-    const delayMs = exit.durationMs - EXIT_TIMING.duration;
-    collapsedHeight.set(withDelay(delayMs, withTiming(height, EXIT_TIMING), ReduceMotion.Never));
+    let isCancelled = false;
+    contentRef.current?.measure((_x, _y, width, height) => {
+      if (isCancelled) {
+        return;
+      }
+      if (exit.type === "slide") {
+        translateX.set(withTiming(-width, EXIT_TIMING));
+      }
+      const delayMs = exit.durationMs - EXIT_TIMING.duration;
+      collapsedHeight.set(withDelay(delayMs, withTiming(height, EXIT_TIMING), ReduceMotion.Never));
+    });
     // The list recycles this view for another task, or keeps it if the write failed.
     return () => {
+      isCancelled = true;
       translateX.set(0);
       collapsedHeight.set(0);
     };

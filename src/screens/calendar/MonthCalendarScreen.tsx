@@ -12,33 +12,18 @@ import {
   type LocalDate,
   type YearMonth,
 } from "@/domain/localDate";
-import { listOpenTasksOnDate } from "@/domain/projection";
 import { getCalendarDate } from "@/domain/task";
 import { useDateFormatter } from "@/format/DateFormatter";
-import { useNow, useOpenTasks, useTasks, useToday } from "@/state/hooks";
+import { useToday } from "@/state/runtimeHooks";
 import { SCREEN_MARGIN } from "@/theme/layoutTokens";
 
-import { buildDayItems } from "./dayItems";
 import { MonthPager } from "./MonthPager";
-import { floatingControls } from "../common/floatingLayout";
-import type { ListItem } from "../common/listItems";
-import { TabScreen } from "../common/TabScreen";
+import { useDayItems } from "./useDayItems";
+import { FLOATING_CONTROLS_MARGIN } from "../common/floatingLayout";
 import { TaskCalendarGrid } from "../common/TaskCalendarGrid";
 import { useEditorNavigation } from "../common/useEditorNavigation";
 import { useSavedTaskReveal } from "../common/useSavedTaskReveal";
 import { VirtualizedTaskList } from "../common/VirtualizedTaskList";
-
-function useDayItems(date: LocalDate): ListItem[] {
-  const now = useNow();
-  const { formatDateHeading } = useDateFormatter();
-  const allOpenTasks = useOpenTasks();
-  const doneTasks = useTasks({ type: "doneOnCalendarDate", date });
-  const openTasks = listOpenTasksOnDate(allOpenTasks, date, now.date);
-  return buildDayItems(
-    { date, title: formatDateHeading(date, now.date), openTasks, doneTasks },
-    now,
-  );
-}
 
 export function MonthCalendarScreen(): ReactElement {
   const today = useToday();
@@ -65,7 +50,7 @@ export function MonthCalendarScreen(): ReactElement {
   }
 
   return (
-    <TabScreen>
+    <>
       <ScreenHeader title={formatMonthName(selectedDate)} subtitle={String(getYear(selectedDate))}>
         <MonthNavigation
           month={month}
@@ -93,11 +78,14 @@ export function MonthCalendarScreen(): ReactElement {
           </Card>
         }
       />
-      <View style={floatingControls}>
+      <View style={styles.addButton}>
         <AddTaskButton onPress={() => openNewTask(selectedDate)} />
       </View>
-    </TabScreen>
+    </>
   );
 }
 
-const styles = StyleSheet.create({ monthCard: { marginHorizontal: SCREEN_MARGIN } });
+const styles = StyleSheet.create({
+  monthCard: { marginHorizontal: SCREEN_MARGIN },
+  addButton: { position: "absolute", bottom: FLOATING_CONTROLS_MARGIN, end: SCREEN_MARGIN },
+});

@@ -10,7 +10,7 @@ import { Touchable } from "@/components/Touchable";
 import type { SeriesScope } from "@/domain/commands";
 import type { LocalDate } from "@/domain/localDate";
 import { useDateFormatter } from "@/format/DateFormatter";
-import { useToday } from "@/state/hooks";
+import { useToday } from "@/state/runtimeHooks";
 import { spacingScale } from "@/theme/layoutTokens";
 
 const ACTIONS = {

@@ -4,7 +4,8 @@ import { CalendarGrid } from "@/components/calendar/CalendarGrid";
 import { getGridRange } from "@/domain/calendarGrid";
 import type { LocalDate, YearMonth } from "@/domain/localDate";
 import { getDayStatuses } from "@/domain/projection";
-import { useDoneDates, useOpenTasks, useSetting, useToday } from "@/state/hooks";
+import { useDoneDates, useOpenTasks } from "@/state/queryHooks";
+import { useSetting, useToday } from "@/state/runtimeHooks";
 
 type TaskCalendarGridProps = {
   month: YearMonth;

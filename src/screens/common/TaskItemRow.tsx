@@ -1,26 +1,16 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useStore } from "zustand";
-import { shallow } from "zustand/shallow";
 
 import { TaskListItem, type TaskActions } from "@/components/task/TaskListItem";
 import { useDateFormatter } from "@/format/DateFormatter";
-import { useToday } from "@/state/hooks";
+import { useToday } from "@/state/runtimeHooks";
 
 import type { TaskItem } from "./listItems";
 import type { RowTransitions } from "./RowTransitions";
 
 type TaskItemRowProps = { item: TaskItem; transitions: RowTransitions; actions: TaskActions };
 
-/** Lists rebuild their items on every change, so a row compares its item by value. */
-function arePropsEqual(previous: TaskItemRowProps, next: TaskItemRowProps): boolean {
-  return shallow(previous.item, next.item) && previous.actions === next.actions;
-}
-
-export const TaskItemRow = memo(function TaskItemRow({
-  item,
-  transitions,
-  actions,
-}: TaskItemRowProps): ReactElement {
+export function TaskItemRow({ item, transitions, actions }: TaskItemRowProps): ReactElement {
   const { task } = item;
   const today = useToday();
   const { formatRelativeDate } = useDateFormatter();
@@ -39,4 +29,4 @@ export const TaskItemRow = memo(function TaskItemRow({
       actions={actions}
     />
   );
-}, arePropsEqual);
+}

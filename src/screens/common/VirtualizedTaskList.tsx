@@ -1,4 +1,4 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useScrollToTop } from "expo-router";
 import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
@@ -9,16 +9,14 @@ import { SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 
 import { OVERLAY_CLEARANCE } from "./floatingLayout";
 import { HeadingItemRow } from "./HeadingItemRow";
-import type { ListItem } from "./listItems";
+import { areItemsEqual, type ListItem } from "./listItems";
 import { RowTransitions } from "./RowTransitions";
 import { TaskItemRow } from "./TaskItemRow";
 import { useHeldValue } from "./useHeldValue";
 import { useItemReveal, type RevealRequest } from "./useItemReveal";
 import { useTaskActions } from "./useTaskActions";
 
-// By default FlashList anchors the first visible row, which hides a new section above it.
-const NO_SCROLL_ANCHOR = { disabled: true };
-const DRAW_DISTANCE = 250;
+const ESTIMATED_ITEM_HEIGHT = 64;
 
 type VirtualizedTaskListProps = {
   items: readonly ListItem[];
@@ -39,7 +37,7 @@ export function VirtualizedTaskList({
   emptyState,
   onToggleSection,
 }: VirtualizedTaskListProps): ReactElement {
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<LegendListRef>(null);
   const [transitions] = useState(() => new RowTransitions());
   const actions = useTaskActions(transitions, collapsesOnToggle);
   const isHeld = useStore(transitions.store, (transitionsById) => transitionsById.size > 0);
@@ -47,7 +45,7 @@ export function VirtualizedTaskList({
   useItemReveal(listRef, displayedItems, isHeld ? null : revealRequest);
   useScrollToTop(listRef);
 
-  function renderItem({ item }: ListRenderItemInfo<ListItem>): ReactElement {
+  function renderItem({ item }: { item: ListItem }): ReactElement {
     switch (item.type) {
       case "task":
         return <TaskItemRow item={item} transitions={transitions} actions={actions} />;
@@ -63,23 +61,26 @@ export function VirtualizedTaskList({
   }
 
   return (
-    <FlashList
+    <LegendList
       ref={listRef}
       data={displayedItems}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      drawDistance={DRAW_DISTANCE}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHOR}
+      itemsAreEqual={areItemsEqual}
+      recycleItems
+      estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
+      style={styles.list}
       contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { flexGrow: 1, paddingBottom: OVERLAY_CLEARANCE },
   message: { paddingHorizontal: SCREEN_MARGIN + spacingScale.xs, paddingVertical: spacingScale.sm },
 });

@@ -26,3 +26,13 @@ export type HeadingItem = {
 export type MessageItem = { type: "message"; key: string; message: string };
 
 export type ListItem = TaskItem | HeadingItem | MessageItem;
+
+/** Screens rebuild their items on every change, so the list compares them by value. */
+export function areItemsEqual(first: ListItem, second: ListItem): boolean {
+  for (const key in first) {
+    if (first[key as keyof ListItem] !== second[key as keyof ListItem]) {
+      return false;
+    }
+  }
+  return true;
+}

@@ -1,7 +1,7 @@
 import { router, type Href } from "expo-router";
 
 import type { LocalDate } from "@/domain/localDate";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 
 type EditorNavigation = {
   openExistingTask: (taskId: string) => void;

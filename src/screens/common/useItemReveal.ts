@@ -1,5 +1,5 @@
-import type { FlashListRef } from "@shopify/flash-list";
-import { useEffect, useEffectEvent, type RefObject } from "react";
+import type { LegendListRef } from "@legendapp/list/react-native";
+import { useEffectEvent, useLayoutEffect, type RefObject } from "react";
 
 import { OVERLAY_CLEARANCE } from "./floatingLayout";
 import type { ListItem } from "./listItems";
@@ -11,31 +11,30 @@ export type RevealRequest = {
   onEnd: (isInList: boolean) => void;
 };
 
-function isItemInView(list: FlashListRef<ListItem>, index: number): boolean {
-  const layout = list.getLayout(index);
-  if (layout === undefined) {
-    return false;
-  }
-  const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
-  return top >= 0 && top + layout.height <= list.getWindowSize().height - OVERLAY_CLEARANCE;
-}
-
 /** Scrolls the item of `request` into view, once for each request. */
 export function useItemReveal(
-  listRef: RefObject<FlashListRef<ListItem> | null>,
+  listRef: RefObject<LegendListRef | null>,
   items: readonly ListItem[],
   request: RevealRequest | null,
 ): void {
   const revealItem = useEffectEvent(({ itemKey, alignment, onEnd }: RevealRequest) => {
-    const list = listRef.current;
     const index = items.findIndex((item) => item.key === itemKey);
-    if (list !== null && index !== -1 && (alignment === "start" || !isItemInView(list, index))) {
-      void list.scrollToIndex({ index, viewPosition: alignment === "start" ? 0 : 0.3 });
-    }
     onEnd(index !== -1);
+    if (index === -1) {
+      return;
+    }
+    const target = { index, animated: false };
+    if (alignment === "start") {
+      void listRef.current?.scrollToIndex(target);
+    } else {
+      void listRef.current?.scrollIndexIntoView({
+        ...target,
+        viewportMargin: { end: OVERLAY_CLEARANCE },
+      });
+    }
   });
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (request !== null) {
       revealItem(request);
     }

@@ -2,7 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useStore } from "zustand";
 
 import type { Task } from "@/domain/task";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 
 import type { RevealRequest } from "./useItemReveal";
 

@@ -1,7 +1,7 @@
 import { useSheetHost } from "@/components/sheet/SheetHost";
 import type { TaskActions } from "@/components/task/TaskListItem";
 import { isSeriesHead, type Task } from "@/domain/task";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 import type { CommandResult } from "@/state/TaskCommands";
 import { DOUBLE_TAP_WINDOW_MS, EXIT_TIMING } from "@/theme/motionTokens";
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { NewerSchemaError } from "@/services/Repository";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 
 import { MessageScreen } from "./MessageScreen";
 

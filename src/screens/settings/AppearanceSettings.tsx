@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { SegmentedRow } from "@/components/SegmentedRow";
-import { useRuntime, useSetting } from "@/state/hooks";
+import { useRuntime, useSetting } from "@/state/runtimeHooks";
 
 import { SettingsGroup } from "./SettingsGroup";
 

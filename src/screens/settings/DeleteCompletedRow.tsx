@@ -4,7 +4,7 @@ import { DestructiveRow } from "@/components/DestructiveRow";
 import { ConfirmationSheet } from "@/components/sheet/ConfirmationSheet";
 import { useSheetHost } from "@/components/sheet/SheetHost";
 import { formatCount } from "@/format/labels";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 
 export function DeleteCompletedRow(): ReactElement {
   const { commands, notices, services } = useRuntime();

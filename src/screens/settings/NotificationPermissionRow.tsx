@@ -4,7 +4,7 @@ import { StyleSheet } from "react-native";
 import { Button } from "@/components/Button";
 import { ValueRow } from "@/components/ValueRow";
 import type { NotificationPermission } from "@/services/Notifier";
-import { useNotificationPermission, useRuntime } from "@/state/hooks";
+import { useNotificationPermission, useRuntime } from "@/state/runtimeHooks";
 import { spacingScale } from "@/theme/layoutTokens";
 
 const PERMISSION_LABELS: Record<NotificationPermission, string> = {

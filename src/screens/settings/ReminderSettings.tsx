@@ -4,7 +4,7 @@ import { ReminderSheet } from "@/components/sheet/ReminderSheet";
 import { useSheetHost } from "@/components/sheet/SheetHost";
 import { ValueRow } from "@/components/ValueRow";
 import { formatReminderOffset } from "@/format/labels";
-import { useRuntime, useSetting } from "@/state/hooks";
+import { useRuntime, useSetting } from "@/state/runtimeHooks";
 
 import { NotificationPermissionRow } from "./NotificationPermissionRow";
 import { SettingsGroup } from "./SettingsGroup";

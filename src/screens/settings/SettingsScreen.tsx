@@ -10,12 +10,11 @@ import { centeredRow, SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 import { AppearanceSettings } from "./AppearanceSettings";
 import { ReminderSettings } from "./ReminderSettings";
 import { TaskListSettings } from "./TaskListSettings";
-import { TabScreen } from "../common/TabScreen";
 
 export function SettingsScreen(): ReactElement {
   const { device } = useServices();
   return (
-    <TabScreen>
+    <>
       <ScreenHeader title="Settings" />
       <ScrollView contentContainerStyle={styles.content}>
         <AppearanceSettings />
@@ -28,7 +27,7 @@ export function SettingsScreen(): ReactElement {
           </ThemedText>
         </View>
       </ScrollView>
-    </TabScreen>
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { SwitchRow } from "@/components/SwitchRow";
-import { useRuntime, useSetting } from "@/state/hooks";
+import { useRuntime, useSetting } from "@/state/runtimeHooks";
 
 import { DeleteCompletedRow } from "./DeleteCompletedRow";
 import { SettingsGroup } from "./SettingsGroup";

@@ -8,7 +8,7 @@ import { useStore } from "zustand";
 import { DateFormatterContext } from "@/format/DateFormatter";
 import { ServicesContext } from "@/services/Services";
 import type { AppRuntime } from "@/state/AppRuntime";
-import { RuntimeContext } from "@/state/hooks";
+import { RuntimeContext } from "@/state/runtimeHooks";
 
 import { AppThemeProvider } from "./AppThemeProvider";
 

@@ -3,7 +3,7 @@ import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { useColorScheme } from "react-native";
 
 import { useServices } from "@/services/Services";
-import { useSetting } from "@/state/hooks";
+import { useSetting } from "@/state/runtimeHooks";
 import { ThemeContext, THEMES } from "@/theme/useTheme";
 
 type AppThemeProviderProps = { children: ReactNode };

@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { useStore } from "zustand";
 
 import { ICON_FONT } from "@/components/Icon";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 
 import { LoadFailureScreen } from "../errors/LoadFailureScreen";
 

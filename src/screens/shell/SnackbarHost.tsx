@@ -4,7 +4,7 @@ import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
 import { Snackbar } from "@/components/Snackbar";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 import { contentColumn, SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 
 import { UndoSnackbar } from "./UndoSnackbar";

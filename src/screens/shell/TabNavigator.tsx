@@ -7,13 +7,18 @@ import { SheetHost } from "@/components/sheet/SheetHost";
 
 import { SnackbarHost } from "./SnackbarHost";
 import { TabBar, TABS } from "./TabBar";
+import { TabScreen } from "./TabScreen";
 
 export function TabNavigator(): ReactElement {
   const isFocused = useIsFocused();
   return (
     <InertView isInert={!isFocused}>
       <SheetHost>
-        <Tabs tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
+        <Tabs
+          tabBar={(props) => <TabBar {...props} />}
+          screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
+          screenOptions={{ headerShown: false }}
+        >
           {TABS.map(({ routeName }) => (
             <Tabs.Screen key={routeName} name={routeName} />
           ))}

@@ -3,7 +3,7 @@ import { useStore } from "zustand";
 
 import { Snackbar } from "@/components/Snackbar";
 import { useDateFormatter } from "@/format/DateFormatter";
-import { useRuntime, useToday } from "@/state/hooks";
+import { useRuntime, useToday } from "@/state/runtimeHooks";
 import { DOUBLE_TAP_WINDOW_MS } from "@/theme/motionTokens";
 
 import { formatUndoMessage } from "./formatUndoMessage";

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 
-import { useRuntime } from "@/state/hooks";
 import { logFailure } from "@/state/logFailure";
+import { useRuntime } from "@/state/runtimeHooks";
 
 import { useEditorNavigation } from "../common/useEditorNavigation";
 

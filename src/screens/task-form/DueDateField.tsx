@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { ValueRow } from "@/components/ValueRow";
 import { DAYS_PER_WEEK, shiftDate, type LocalDate } from "@/domain/localDate";
 import { useDateFormatter } from "@/format/DateFormatter";
-import { useToday } from "@/state/hooks";
+import { useToday } from "@/state/runtimeHooks";
 
 import { ShortcutChips } from "./ShortcutChips";
 import { usePickers } from "./usePickers";

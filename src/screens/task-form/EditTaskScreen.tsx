@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { createDraftFromTask } from "@/domain/taskDraft";
-import { useTaskSnapshot } from "@/state/hooks";
+import { useTaskSnapshot } from "@/state/queryHooks";
 
 import { EditorFrame } from "./EditorFrame";
 import { TaskForm } from "./TaskForm";

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 
 import { SheetHost } from "@/components/sheet/SheetHost";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 
 type EditorFrameProps = { children: ReactNode };
 

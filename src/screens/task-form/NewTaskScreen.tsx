@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 
 import { isLocalDate } from "@/domain/localDate";
 import { createDraft } from "@/domain/taskDraft";
-import { useRuntime, useToday } from "@/state/hooks";
+import { useRuntime, useToday } from "@/state/runtimeHooks";
 
 import { EditorFrame } from "./EditorFrame";
 import { TaskForm } from "./TaskForm";

@@ -10,7 +10,7 @@ import { resolveInstant, type LocalTime } from "@/domain/localTime";
 import { getFireTime } from "@/domain/notificationPlan";
 import type { ReminderOffset } from "@/domain/task";
 import { formatReminderOffset } from "@/format/labels";
-import { useNow } from "@/state/hooks";
+import { useNow } from "@/state/runtimeHooks";
 
 import type { DraftChangeHandler } from "./useTaskDraft";
 

@@ -7,7 +7,7 @@ import { useSheetHost } from "@/components/sheet/SheetHost";
 import { ValueRow } from "@/components/ValueRow";
 import { useDateFormatter } from "@/format/DateFormatter";
 import { formatRepeat } from "@/format/labels";
-import { useToday } from "@/state/hooks";
+import { useToday } from "@/state/runtimeHooks";
 
 import { RepeatSheet } from "./RepeatSheet";
 import { usePickers } from "./usePickers";

@@ -1,15 +1,16 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Button } from "@/components/Button";
 import { FieldMessage } from "@/components/FieldMessage";
 import { BottomSheet } from "@/components/sheet/BottomSheet";
 import { OptionList } from "@/components/sheet/OptionList";
 import { useSheetHost } from "@/components/sheet/SheetHost";
+import { ThemedText } from "@/components/ThemedText";
 import { REPEAT_FREQUENCIES, type RepeatFrequency } from "@/domain/task";
 import { getIntervalError, parseInterval } from "@/domain/taskDraft";
 import { REPEAT_FREQUENCY_LABELS, REPEAT_UNITS } from "@/format/labels";
-import { spacingScale } from "@/theme/layoutTokens";
+import { MIN_TOUCH_SIZE, spacingScale } from "@/theme/layoutTokens";
 
 import { IntervalStepper } from "./IntervalStepper";
 import type { DraftChangeHandler } from "./useTaskDraft";
@@ -45,7 +46,11 @@ export function RepeatSheet({
         getLabel={(value) => REPEAT_FREQUENCY_LABELS[value]}
         onSelect={(value) => changeRepeat(value, intervalText)}
       />
-      {frequency !== "none" && (
+      {frequency === "none" ? (
+        <View style={styles.hint}>
+          <ThemedText color="textSecondary">This task happens once.</ThemedText>
+        </View>
+      ) : (
         <>
           <IntervalStepper
             text={intervalText}
@@ -62,4 +67,8 @@ export function RepeatSheet({
   );
 }
 
-const styles = StyleSheet.create({ error: { paddingHorizontal: spacingScale.lg } });
+const styles = StyleSheet.create({
+  // As tall as the stepper, so that the options stay in place when it appears.
+  hint: { minHeight: MIN_TOUCH_SIZE, justifyContent: "center", paddingHorizontal: spacingScale.lg },
+  error: { paddingHorizontal: spacingScale.lg },
+});

@@ -7,7 +7,7 @@ import { getAnchorDay, listSeriesDates } from "@/domain/recurrence";
 import type { Task } from "@/domain/task";
 import type { TaskDraft } from "@/domain/taskDraft";
 import { useDateFormatter } from "@/format/DateFormatter";
-import { useToday } from "@/state/hooks";
+import { useToday } from "@/state/runtimeHooks";
 import { spacingScale } from "@/theme/layoutTokens";
 
 const PREVIEW_DATE_COUNT = 3;

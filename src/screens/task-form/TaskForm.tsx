@@ -10,9 +10,10 @@ import { Card } from "@/components/Card";
 import { DestructiveRow } from "@/components/DestructiveRow";
 import type { Task } from "@/domain/task";
 import type { TaskDraft } from "@/domain/taskDraft";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 import { contentColumn, SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 
+import { DoubleTapShield } from "./DoubleTapShield";
 import { DueDateField } from "./DueDateField";
 import { DueTimeField } from "./DueTimeField";
 import { ReminderField } from "./ReminderField";
@@ -101,6 +102,7 @@ export function TaskForm({ task, savedDraft, initialTitle }: TaskFormProps): Rea
             <DestructiveRow label="Delete" onPress={() => requestDeletion(task)} />
           </Card>
         )}
+        <DoubleTapShield />
       </KeyboardAwareScrollView>
     </View>
   );

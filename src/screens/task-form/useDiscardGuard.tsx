@@ -4,7 +4,7 @@ import { useEffect, useRef } from "react";
 
 import { ConfirmationSheet } from "@/components/sheet/ConfirmationSheet";
 import { useSheetHost } from "@/components/sheet/SheetHost";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 
 /**
  * Asks before Cancel, Android's back or the iOS swipe discards changes.

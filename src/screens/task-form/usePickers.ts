@@ -5,7 +5,7 @@ import type { LocalDate } from "@/domain/localDate";
 import type { LocalTime } from "@/domain/localTime";
 import { useDateFormatter } from "@/format/DateFormatter";
 import type { PickerRequest } from "@/services/DateTimePicker";
-import { useRuntime, useSetting } from "@/state/hooks";
+import { useRuntime, useSetting } from "@/state/runtimeHooks";
 
 type FieldRequest<Value> = Pick<PickerRequest<Value>, "title" | "initialValue" | "onSelect">;
 

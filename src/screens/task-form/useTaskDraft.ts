@@ -8,7 +8,7 @@ import {
   type DraftValidation,
   type TaskDraft,
 } from "@/domain/taskDraft";
-import { useSetting } from "@/state/hooks";
+import { useSetting } from "@/state/runtimeHooks";
 
 export type DraftChangeHandler = (changes: Partial<TaskDraft>) => void;
 

@@ -4,7 +4,7 @@ import { useSheetHost } from "@/components/sheet/SheetHost";
 import type { SeriesScope } from "@/domain/commands";
 import { isSeriesHead, type Task, type TaskFields } from "@/domain/task";
 import { hasRepeatChanged } from "@/domain/taskDraft";
-import { useRuntime } from "@/state/hooks";
+import { useRuntime } from "@/state/runtimeHooks";
 import type { CommandResult } from "@/state/TaskCommands";
 
 import { SeriesScopeSheet } from "../common/SeriesScopeSheet";

@@ -3,7 +3,8 @@ import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { ThemedText } from "@/components/ThemedText";
-import { useOpenTasks, useTasks, useToday } from "@/state/hooks";
+import { useOpenTasks, useTasks } from "@/state/queryHooks";
+import { useToday } from "@/state/runtimeHooks";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { centeredRow, cornerRadii, SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 import { ENTER_TIMING } from "@/theme/motionTokens";

@@ -9,7 +9,7 @@ import { IconButton } from "@/components/IconButton";
 import { ThemedTextInput } from "@/components/ThemedTextInput";
 import { toLocalDate } from "@/domain/localTime";
 import { createDraft, validateDraft } from "@/domain/taskDraft";
-import { useRuntime, useToday } from "@/state/hooks";
+import { useRuntime, useToday } from "@/state/runtimeHooks";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import {
   centeredRow,
@@ -19,7 +19,7 @@ import {
   spacingScale,
 } from "@/theme/layoutTokens";
 
-import { floatingControls, useTabBarHeight } from "../common/floatingLayout";
+import { FLOATING_CONTROLS_MARGIN, useTabBarHeight } from "../common/floatingLayout";
 import { useEditorNavigation } from "../common/useEditorNavigation";
 
 /** The field that adds a task for today, and the "+" button that opens the editor. */
@@ -87,11 +87,17 @@ const FIELD_PADDING = spacingScale.lg + spacingScale.xs;
 
 const useStyles = createThemedStyles((colorTokens) => ({
   bar: {
-    ...floatingControls,
-    start: SCREEN_MARGIN,
+    position: "absolute",
+    bottom: 0,
+    width: "100%",
     flexDirection: "row",
     alignItems: "flex-end",
     gap: spacingScale.md,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingBottom: FLOATING_CONTROLS_MARGIN,
+    // Rows fade out as they scroll beneath the bar.
+    backgroundColor: colorTokens.background,
+    boxShadow: `0 -12px 12px ${colorTokens.background}`,
   },
   field: {
     flex: 1,

@@ -5,7 +5,8 @@ import { useStore } from "zustand";
 import { Banner } from "@/components/Banner";
 import { hasReminder } from "@/domain/notificationPlan";
 import { formatCount } from "@/format/labels";
-import { useNotificationPermission, useOpenTasks, useRuntime } from "@/state/hooks";
+import { useOpenTasks } from "@/state/queryHooks";
+import { useNotificationPermission, useRuntime } from "@/state/runtimeHooks";
 
 export function TaskListBanners(): ReactElement {
   const permission = useNotificationPermission();

@@ -3,13 +3,13 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "@/components/EmptyState";
 import { formatCount } from "@/format/labels";
-import { useOpenTasks } from "@/state/hooks";
+import { useOpenTasks } from "@/state/queryHooks";
 
 /** Shown when the list has no sections, so any open task is in one that is switched off. */
 export function TaskListEmptyState(): ReactElement {
   const hiddenCount = useOpenTasks().length;
   return hiddenCount === 0 ? (
-    <EmptyState message="No tasks yet. Tap + to add one." />
+    <EmptyState icon="leaf-outline" message="No tasks yet. Tap + to add one." />
   ) : (
     <EmptyState
       icon="eye-off-outline"

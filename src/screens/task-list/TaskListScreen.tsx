@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { Chip } from "@/components/Chip";
 import { ScreenHeader } from "@/components/ScreenHeader";
 import { useDateFormatter } from "@/format/DateFormatter";
-import { useToday } from "@/state/hooks";
+import { useToday } from "@/state/runtimeHooks";
 
 import { KeyboardSpacer } from "./KeyboardSpacer";
 import { ProgressLine } from "./ProgressLine";
@@ -12,7 +12,6 @@ import { TaskListBanners } from "./TaskListBanners";
 import { TaskListEmptyState } from "./TaskListEmptyState";
 import { buildSectionItems, getSectionTitle } from "./taskSections";
 import { useCompletedSection, useDueSections } from "./useTaskSections";
-import { TabScreen } from "../common/TabScreen";
 import type { RevealRequest } from "../common/useItemReveal";
 import { useSavedTaskReveal } from "../common/useSavedTaskReveal";
 import { VirtualizedTaskList } from "../common/VirtualizedTaskList";
@@ -48,7 +47,7 @@ export function TaskListScreen(): ReactElement {
   }
 
   return (
-    <TabScreen>
+    <>
       <ScreenHeader title="Tasks" subtitle={formatDateHeading(today, today)}>
         <Chip
           role="switch"
@@ -69,6 +68,6 @@ export function TaskListScreen(): ReactElement {
       />
       <KeyboardSpacer />
       <QuickAddBar />
-    </TabScreen>
+    </>
   );
 }

@@ -1,6 +1,7 @@
 import { groupByDueDate } from "@/domain/dueGroups";
 import { shiftDate } from "@/domain/localDate";
-import { useNow, useOpenTasks, useSetting, useTasks, useToday } from "@/state/hooks";
+import { useOpenTasks, useTasks } from "@/state/queryHooks";
+import { useNow, useSetting, useToday } from "@/state/runtimeHooks";
 
 import { listDueSections, type TaskSection } from "./taskSections";
 

@@ -1,0 +1,36 @@
+import "../../test/native-modules/dateTimePickerDialogs";
+import { nativeSplashScreen } from "../../test/native-modules/expoDeviceModules";
+import { nativeNotifications } from "../../test/native-modules/expoNotifications";
+
+import { fireEvent, screen } from "expo-router/testing-library";
+import { openDatabaseAsync } from "expo-sqlite";
+
+import { createPhoneServices } from "./createPhoneServices";
+import { WasmSqlConnection } from "../../test/logic/WasmSqlConnection";
+import { pressControl, renderApp } from "../../test/renderApp";
+
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+
+test("saves a task with a reminder, and opens it from a tap that starts the app", async () => {
+  jest.mocked(openDatabaseAsync).mockResolvedValue(new WasmSqlConnection());
+  const firstLaunch = await renderApp(createPhoneServices());
+  expect(nativeSplashScreen.hide).toHaveBeenCalled();
+
+  await pressControl("Add task");
+  fireEvent.changeText(screen.getByLabelText("Title"), "Call the dentist");
+  await pressControl(/^12:00/);
+  await pressControl("Save");
+  firstLaunch.unmount();
+
+  const notificationIds = [...nativeNotifications.scheduled.keys()];
+  expect(notificationIds).toEqual([expect.stringContaining(`@${Date.parse("2027-01-07T12:00Z")}`)]);
+  nativeNotifications.deliverNotification(notificationIds[0]);
+  nativeNotifications.tapNotification(notificationIds[0]);
+  await renderApp(createPhoneServices());
+
+  expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Call the dentist");
+  await pressControl("Cancel");
+  expect(screen.getByRole("checkbox", { name: "Call the dentist" })).toBeOnTheScreen();
+  expect(openDatabaseAsync).toHaveBeenLastCalledWith("dayleaf.db", { useNewConnection: true });
+});
