@@ -6,6 +6,7 @@ import { centeredRow, cornerRadii, FLOATING_SHADOW, spacingScale } from "@/theme
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
 
 import type { FakeNotifier } from "../test/FakeNotifier";
 
@@ -13,7 +14,10 @@ type NotificationBannersProps = { notifier: FakeNotifier };
 
 /** Shows each delivered notification until it is tapped or dismissed. */
 export function NotificationBanners({ notifier }: NotificationBannersProps): ReactElement {
-  const delivered = useStore(notifier.store, (state) => state.delivered);
+  const delivered = useStore(
+    notifier.store,
+    useShallow((state) => state.delivered),
+  );
   return (
     <View style={styles.stack}>
       {delivered.map(({ id, taskId, title, body }) => (

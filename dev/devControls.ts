@@ -43,7 +43,7 @@ export function createDevControls(
         await runtime.load();
       }),
     listTasks: () => runWhenIdle(() => repository.listAllTasks()),
-    updateSettings: (settings) => runWhenIdle(() => runtime.settings.update(settings)),
+    updateSettings: (settings) => runWhenIdle(() => void runtime.settings.update(settings)),
     listScheduledNotifications: () => runWhenIdle(() => notifier.listPending()),
     setNotificationPermission: (permission) =>
       runWhenIdle(() => {

@@ -28,7 +28,7 @@
       * {
         scrollbar-width: none;
       }
-      [data-testid="tab-screen"][inert] {
+      [data-testid="tab-screen"][aria-hidden="true"] {
         content-visibility: hidden;
       }
     </style>

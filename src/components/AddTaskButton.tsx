@@ -14,7 +14,7 @@ export function AddTaskButton({ onPress }: AddTaskButtonProps): ReactElement {
       label="Add task"
       icon="add"
       iconColor="onPrimary"
-      iconSize={30}
+      iconSize="xl"
       onPress={onPress}
       style={styles.button}
     />

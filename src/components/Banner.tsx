@@ -37,7 +37,7 @@ export function Banner({
   return onPress ? (
     <Touchable aria-label={message} onPress={onPress} style={style}>
       {content}
-      <Icon name="chevron-forward" color={tone} size={18} />
+      <Icon name="chevron-forward" color={tone} size="sm" />
     </Touchable>
   ) : (
     <View accessible role="alert" aria-live="assertive" style={style}>

@@ -4,10 +4,8 @@ import { StyleSheet, View } from "react-native";
 import type { ColorName } from "@/theme/colorTokens";
 import { centeredRow, spacingScale } from "@/theme/layoutTokens";
 
-import { Icon, type IconName } from "./Icon";
+import { Icon, ICON_SIZE, type IconName } from "./Icon";
 import { ThemedText } from "./ThemedText";
-
-const ICON_SIZE = 20;
 
 /** The distance from a card's edge to a row's label, for content that aligns with the label. */
 export const ROW_LABEL_INSET = spacingScale.lg + ICON_SIZE + spacingScale.md;
@@ -32,7 +30,7 @@ type CardRowProps = {
 export function CardRow({ icon, label, color, value, accessory }: CardRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Icon name={icon} color={color} size={ICON_SIZE} />
+      <Icon name={icon} color={color} />
       <View style={styles.text}>
         <ThemedText
           variant={color === "error" ? "bodyStrong" : "body"}

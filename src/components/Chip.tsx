@@ -37,7 +37,7 @@ export function Chip({
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selectedChip]}>
-        {icon && <Icon name={icon} color={color} size={16} />}
+        {icon && <Icon name={icon} color={color} size="sm" />}
         <ThemedText variant="captionStrong" color={color}>
           {label}
         </ThemedText>

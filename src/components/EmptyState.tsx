@@ -29,7 +29,7 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <View style={styles.badge}>
-        <Icon name={icon} color="primary" size={44} />
+        <Icon name={icon} color="primary" size="xxl" />
       </View>
       {title !== undefined && (
         <ThemedText role="heading" variant="title" style={styles.text}>

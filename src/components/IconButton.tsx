@@ -4,14 +4,14 @@ import { StyleSheet } from "react-native";
 import type { ColorName } from "@/theme/colorTokens";
 import { createCircleStyle, MIN_TOUCH_SIZE } from "@/theme/layoutTokens";
 
-import { Icon, type IconName } from "./Icon";
+import { Icon, type IconName, type IconSize } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 type IconButtonProps = TouchableProps & {
   label: string;
   icon: IconName;
   iconColor?: ColorName;
-  iconSize?: number;
+  iconSize?: IconSize;
 };
 
 export function IconButton({

@@ -1,5 +1,5 @@
 import SegmentedControl from "@react-native-segmented-control/segmented-control";
-import { startTransition, useOptimistic, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { cornerRadii, MIN_TOUCH_SIZE, spacingScale } from "@/theme/layoutTokens";
@@ -15,8 +15,8 @@ type SegmentedRowProps<Value> = {
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;
-  /** Resolves when the change has been stored or has failed. */
-  onChange: (value: Value) => Promise<void>;
+  /** Resolves to false if the change could not be stored. */
+  onChange: (value: Value) => Promise<boolean>;
 };
 
 export function SegmentedRow<Value>({
@@ -28,19 +28,14 @@ export function SegmentedRow<Value>({
 }: SegmentedRowProps<Value>): ReactElement {
   const { colorScheme, colorTokens } = useTheme();
   const optionLabels = options.map((option) => option.label);
-  // The iOS control moves its own selection, and follows `selectedIndex` only when that changes.
-  // The optimistic value makes it change, and change back after a failed write.
-  const [selectedIndex, setSelectedIndex] = useOptimistic(
-    options.findIndex((option) => option.value === value),
-  );
+  const selectedIndex = options.findIndex((option) => option.value === value);
+  // The iOS control moves its own selection, so only a remount puts it back after a failure.
+  const [failureCount, setFailureCount] = useState(0);
 
-  function selectSegment(index: number): void {
+  async function selectSegment(index: number): Promise<void> {
     const option = options[index];
-    if (option !== undefined) {
-      startTransition(() => {
-        setSelectedIndex(index);
-        return onChange(option.value);
-      });
+    if (option !== undefined && !(await onChange(option.value))) {
+      setFailureCount((count) => count + 1);
     }
   }
 
@@ -49,11 +44,12 @@ export function SegmentedRow<Value>({
     <View role="group" aria-label={`${label}, ${optionLabels[selectedIndex]}`}>
       <CardRow icon={icon} label={label} />
       <SegmentedControl
+        key={failureCount}
         values={optionLabels}
         // Android uses these as the accessible names. The library's types omit the prop.
         {...{ testIDS: optionLabels }}
         selectedIndex={selectedIndex}
-        onChange={({ nativeEvent }) => selectSegment(nativeEvent.selectedSegmentIndex)}
+        onChange={({ nativeEvent }) => void selectSegment(nativeEvent.selectedSegmentIndex)}
         appearance={colorScheme}
         tintColor={colorTokens.primary}
         backgroundColor={colorTokens.background}

@@ -2,8 +2,7 @@ import type { ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 
 import type { ColorName } from "@/theme/colorTokens";
-import { createThemedStyles } from "@/theme/createThemedStyles";
-import { textStyles, type TextVariant } from "@/theme/textStyles";
+import { textStyles, useTextColorStyles, type TextVariant } from "@/theme/textStyles";
 
 type ThemedTextProps = TextProps & { variant?: TextVariant; color?: ColorName };
 
@@ -13,10 +12,6 @@ export function ThemedText({
   style,
   ...textProps
 }: ThemedTextProps): ReactElement {
-  const colorStyles = useColorStyles();
+  const colorStyles = useTextColorStyles();
   return <Text {...textProps} style={[textStyles[variant], colorStyles[color], style]} />;
 }
-
-const useColorStyles = createThemedStyles((colorTokens) =>
-  Object.fromEntries(Object.entries(colorTokens).map(([name, color]) => [name, { color }])),
-);

@@ -4,12 +4,10 @@ import { StyleSheet, View } from "react-native";
 import { spacingScale } from "@/theme/layoutTokens";
 
 import { CardRow } from "./CardRow";
-import { Icon, type IconName } from "./Icon";
+import { Icon, ICON_SIZE, type IconName } from "./Icon";
 import { IconButton } from "./IconButton";
 import { ThemedText } from "./ThemedText";
 import { Touchable } from "./Touchable";
-
-const ACCESSORY_SIZE = 18;
 
 type ValueRowProps = {
   icon: IconName;
@@ -61,9 +59,7 @@ export function ValueRow({
             isClearable ? (
               <View style={styles.clearButtonSpacer} />
             ) : (
-              !isDisabled && (
-                <Icon name="chevron-forward" color="textSecondary" size={ACCESSORY_SIZE} />
-              )
+              !isDisabled && <Icon name="chevron-forward" color="textSecondary" />
             )
           }
         />
@@ -83,6 +79,6 @@ export function ValueRow({
 
 const styles = StyleSheet.create({
   container: { justifyContent: "center" },
-  clearButtonSpacer: { width: ACCESSORY_SIZE },
+  clearButtonSpacer: { width: ICON_SIZE },
   clearButton: { position: "absolute", end: spacingScale.xs },
 });

@@ -21,11 +21,13 @@ export class SettingsController {
     this.store.setState((await this.repository.getSettings()) ?? this.defaultSettings);
   }
 
-  async update(changes: Partial<Settings>): Promise<void> {
-    await this.writeQueue.enqueue("Couldn't save settings. Try again.", async () => {
+  /** Resolves to false if the write failed and the user was told. */
+  async update(changes: Partial<Settings>): Promise<boolean> {
+    const result = await this.writeQueue.enqueue("Couldn't save settings. Try again.", async () => {
       const settings = { ...this.store.getState(), ...changes };
       await this.repository.saveSettings(settings);
       this.store.setState(settings);
     });
+    return result !== null;
   }
 }

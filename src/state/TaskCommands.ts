@@ -84,15 +84,15 @@ export class TaskCommands {
     });
   }
 
-  /** Resolves to null if the write failed. */
-  deleteDoneTasks(): Promise<true | null> {
+  /** Resolves to false if the write failed and the user was told. */
+  async deleteDoneTasks(): Promise<boolean> {
     const { repository, taskCache, undoStack } = this.dependencies;
-    return this.enqueue(async () => {
+    const result = await this.enqueue(async () => {
       await repository.deleteDoneTasks();
       undoStack.removeHistoryEntries();
       taskCache.removeDoneTasks();
-      return true as const;
     });
+    return result !== null;
   }
 
   private execute(

@@ -7,20 +7,21 @@ import type { TaskFilter } from "@/domain/taskFilter";
 
 import { useRuntime } from "./runtimeHooks";
 import { OPEN_TASKS, type QueryDefinition } from "./TaskCache";
+import { useHeldValue } from "./useHeldValue";
 
 const NO_RESULTS: readonly never[] = [];
 
-/** While this is false, a change to cached data does not render the components below it. */
+/** While this is false, the hooks below it keep returning the data that they had. */
 export const QueryUpdatesContext = createContext(true);
 
 function useQueryData<Data>(query: QueryDefinition<Data>, isEnabled = true): Data | undefined {
-  const receivesUpdates = use(QueryUpdatesContext) && isEnabled;
+  const isHeld = !use(QueryUpdatesContext);
   const { data } = useQuery({
     ...query,
     enabled: isEnabled,
-    notifyOnChangeProps: receivesUpdates ? ["data"] : [],
+    notifyOnChangeProps: isHeld ? [] : ["data"],
   });
-  return isEnabled ? data : undefined;
+  return useHeldValue(isEnabled ? data : undefined, isHeld);
 }
 
 /** Returns undefined while the list loads, and while `isEnabled` is false. */

@@ -1,5 +1,7 @@
 import { StyleSheet } from "react-native";
 
+import { createThemedStyles } from "./createThemedStyles";
+
 export const textStyles = StyleSheet.create({
   screenTitle: { fontSize: 30, lineHeight: 36, fontWeight: "700" },
   title: { fontSize: 22, lineHeight: 30, fontWeight: "700" },
@@ -12,6 +14,11 @@ export const textStyles = StyleSheet.create({
 });
 
 export type TextVariant = keyof typeof textStyles;
+
+/** Returns one style for each color token. Static styles render faster than inline ones. */
+export const useTextColorStyles = createThemedStyles((colorTokens) =>
+  Object.fromEntries(Object.entries(colorTokens).map(([name, color]) => [name, { color }])),
+);
 
 /** The limit on the system text size for labels that cannot wrap, such as calendar days. */
 export const COMPACT_FONT_SCALE = 1.3;

@@ -24,18 +24,12 @@ export type RowExit = { type: "slide" | "collapse"; durationMs: number };
 
 type SwipeableRowProps = {
   exit: RowExit | undefined;
-  isSwipeEnabled: boolean;
   /** Called when a swipe to the left ends past the threshold. */
   onSwipe: () => void;
   children: ReactNode;
 };
 
-export function SwipeableRow({
-  exit,
-  isSwipeEnabled,
-  onSwipe,
-  children,
-}: SwipeableRowProps): ReactElement {
+export function SwipeableRow({ exit, onSwipe, children }: SwipeableRowProps): ReactElement {
   const styles = useStyles();
   const { device } = useServices();
   const contentRef = useRef<View>(null);
@@ -68,7 +62,6 @@ export function SwipeableRow({
 
   const playThresholdHaptic = (): void => device.playHaptic("medium");
   const swipeGesture = Gesture.Pan()
-    .enabled(isSwipeEnabled)
     .activeOffsetX(-PAN_ACTIVATION_DISTANCE)
     .failOffsetY([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
     .onStart(() => scheduleOnRN(setIsSwiping, true))
@@ -93,7 +86,7 @@ export function SwipeableRow({
     <>
       {(isSwiping || exit?.type === "slide") && (
         <View style={styles.underlay}>
-          <Icon name="trash-outline" color="onError" size={22} />
+          <Icon name="trash-outline" color="onError" size="lg" />
         </View>
       )}
       <GestureDetector gesture={swipeGesture} touchAction="pan-y">

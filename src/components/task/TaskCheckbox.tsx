@@ -31,7 +31,7 @@ export function TaskCheckbox({
       style={styles.target}
     >
       <View style={[styles.circle, isProjected && styles.projected, isChecked && styles.checked]}>
-        {isChecked && <Icon name="checkmark" color="onPrimary" size={18} />}
+        {isChecked && <Icon name="checkmark" color="onPrimary" size="sm" />}
       </View>
     </Touchable>
   );

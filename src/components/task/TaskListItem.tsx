@@ -1,8 +1,9 @@
-import type { ReactElement } from "react";
+import { useLayoutEffect, useRef, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { LocalDate } from "@/domain/localDate";
 import type { Task } from "@/domain/task";
+import { createRequiredContext } from "@/services/createRequiredContext";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { cornerRadii, SCREEN_MARGIN } from "@/theme/layoutTokens";
 
@@ -29,41 +30,56 @@ type TaskListItemProps = {
   actions: TaskActions;
 };
 
+const [ItemPropsContext, useItemProps] =
+  createRequiredContext<TaskListItemProps>("ItemPropsContext");
+
 /** One row of a task list. Adjacent rows, from `isFirst` to `isLast`, draw as one card. */
-export function TaskListItem({
-  task,
-  projectedDate,
-  dateLabel,
-  isChecked,
-  isOverdue,
-  isFirst,
-  isLast,
-  exit,
-  actions,
-}: TaskListItemProps): ReactElement {
+export function TaskListItem(props: TaskListItemProps): ReactElement {
   const styles = useStyles();
+  // The task bypasses `SwipeableRow` through a ref and a context. A recycled row then renders its
+  // content again, but not its gesture handler and its animated view.
+  const propsRef = useRef(props);
+  useLayoutEffect(() => {
+    propsRef.current = props;
+  });
+
+  function handleSwipe(): void {
+    const { actions, task, projectedDate } = propsRef.current;
+    actions.requestDeletion(task, projectedDate);
+  }
+
+  return (
+    <ItemPropsContext value={props}>
+      <View style={[styles.row, props.isFirst && styles.firstRow, props.isLast && styles.lastRow]}>
+        <SwipeableRow exit={props.exit} onSwipe={handleSwipe}>
+          <ItemContent />
+        </SwipeableRow>
+      </View>
+    </ItemPropsContext>
+  );
+}
+
+function ItemContent(): ReactElement {
+  const { task, projectedDate, dateLabel, isChecked, isOverdue, actions } = useItemProps();
   const isProjected = projectedDate !== null;
   const openTask = (): void => actions.openTask(task);
-  const requestDeletion = (): void => actions.requestDeletion(task, projectedDate);
   return (
-    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
-      <SwipeableRow exit={exit} isSwipeEnabled={exit === undefined} onSwipe={requestDeletion}>
-        <TaskCheckbox
-          label={task.title}
-          isChecked={isChecked}
-          isProjected={isProjected}
-          onPress={isProjected ? openTask : () => actions.toggleTask(task)}
-        />
-        <TaskSummary
-          task={task}
-          dateLabel={dateLabel}
-          isChecked={isChecked}
-          isOverdue={isOverdue}
-          onPress={openTask}
-          onDelete={requestDeletion}
-        />
-      </SwipeableRow>
-    </View>
+    <>
+      <TaskCheckbox
+        label={task.title}
+        isChecked={isChecked}
+        isProjected={isProjected}
+        onPress={isProjected ? openTask : () => actions.toggleTask(task)}
+      />
+      <TaskSummary
+        task={task}
+        dateLabel={dateLabel}
+        isChecked={isChecked}
+        isOverdue={isOverdue}
+        onPress={openTask}
+        onDelete={() => actions.requestDeletion(task, projectedDate)}
+      />
+    </>
   );
 }
 

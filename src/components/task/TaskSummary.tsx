@@ -83,8 +83,8 @@ export function TaskSummary({
               {dueLabel}
             </ThemedText>
           )}
-          {hasReminder && <Icon name="notifications-outline" color="textSecondary" size={14} />}
-          {isInSeries && <Icon name="repeat" color="textSecondary" size={14} />}
+          {hasReminder && <Icon name="notifications-outline" color="textSecondary" size="xs" />}
+          {isInSeries && <Icon name="repeat" color="textSecondary" size="xs" />}
           {repeatLabel !== "" && (
             <ThemedText variant="caption" color="textSecondary">
               {repeatLabel}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AddTaskButton } from "@/components/AddTaskButton";
@@ -25,6 +25,9 @@ import { useEditorNavigation } from "../common/useEditorNavigation";
 import { useSavedTaskReveal } from "../common/useSavedTaskReveal";
 import { VirtualizedTaskList } from "../common/VirtualizedTaskList";
 
+/** Short, because each selected day replaces every rendered row. */
+const DRAW_DISTANCE = 50;
+
 export function MonthCalendarScreen(): ReactElement {
   const today = useToday();
   const { formatMonthName, formatShortDate } = useDateFormatter();
@@ -32,14 +35,16 @@ export function MonthCalendarScreen(): ReactElement {
   // Null stands for today, so that the selection moves on at midnight.
   const [pickedDate, setPickedDate] = useState<LocalDate | null>(null);
   const selectedDate = pickedDate ?? today;
-  const items = useDayItems(selectedDate);
+  const month = getYearMonth(selectedDate);
+  // A new month draws its grid first, and the selected day's rows right after.
+  const deferredDate = useDeferredValue(selectedDate);
+  const items = useDayItems(getYearMonth(deferredDate) === month ? selectedDate : deferredDate);
   const savedTaskReveal = useSavedTaskReveal((task) => {
     const date = getCalendarDate(task);
     return date === null
       ? "Saved to “No date” in Tasks"
       : `Saved to ${formatShortDate(date, today)}`;
   });
-  const month = getYearMonth(selectedDate);
 
   function selectDate(date: LocalDate): void {
     setPickedDate(date === today ? null : date);
@@ -61,6 +66,7 @@ export function MonthCalendarScreen(): ReactElement {
       <VirtualizedTaskList
         items={items}
         collapsesOnToggle={false}
+        drawDistance={DRAW_DISTANCE}
         revealRequest={savedTaskReveal}
         header={
           <Card style={styles.monthCard}>

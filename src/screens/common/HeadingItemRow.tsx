@@ -39,7 +39,7 @@ export function HeadingItemRow({ item, onToggle }: HeadingItemRowProps): ReactEl
       <Icon
         name={isExpanded ? "chevron-down" : "chevron-forward"}
         color="textSecondary"
-        size={18}
+        size="sm"
       />
     </Touchable>
   );

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { ThemedText } from "@/components/ThemedText";
+import { useHeldValue } from "@/state/useHeldValue";
 import { SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 
 import { OVERLAY_CLEARANCE } from "./floatingLayout";
@@ -12,7 +13,6 @@ import { HeadingItemRow } from "./HeadingItemRow";
 import { areItemsEqual, type ListItem } from "./listItems";
 import { RowTransitions } from "./RowTransitions";
 import { TaskItemRow } from "./TaskItemRow";
-import { useHeldValue } from "./useHeldValue";
 import { useItemReveal, type RevealRequest } from "./useItemReveal";
 import { useTaskActions } from "./useTaskActions";
 
@@ -23,6 +23,8 @@ type VirtualizedTaskListProps = {
   /** Whether a checked or unchecked task leaves its section. */
   collapsesOnToggle: boolean;
   revealRequest: RevealRequest | null;
+  /** How far beyond the viewport rows are rendered ahead of scrolling. */
+  drawDistance: number;
   header?: ReactElement;
   emptyState?: ReactElement;
   onToggleSection?: (key: string) => void;
@@ -33,6 +35,7 @@ export function VirtualizedTaskList({
   items,
   collapsesOnToggle,
   revealRequest,
+  drawDistance,
   header,
   emptyState,
   onToggleSection,
@@ -42,7 +45,7 @@ export function VirtualizedTaskList({
   const actions = useTaskActions(transitions, collapsesOnToggle);
   const isHeld = useStore(transitions.store, (transitionsById) => transitionsById.size > 0);
   const displayedItems = useHeldValue(items, isHeld);
-  useItemReveal(listRef, displayedItems, isHeld ? null : revealRequest);
+  const isRevealing = useItemReveal(listRef, displayedItems, isHeld ? null : revealRequest);
   useScrollToTop(listRef);
 
   function renderItem({ item }: { item: ListItem }): ReactElement {
@@ -69,6 +72,8 @@ export function VirtualizedTaskList({
       getItemType={(item) => item.type}
       itemsAreEqual={areItemsEqual}
       recycleItems
+      // A jump renders only the rows that it shows.
+      drawDistance={isRevealing ? 0 : drawDistance}
       estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}

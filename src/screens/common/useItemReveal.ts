@@ -1,5 +1,5 @@
 import type { LegendListRef } from "@legendapp/list/react-native";
-import { useEffectEvent, useLayoutEffect, type RefObject } from "react";
+import { useEffectEvent, useLayoutEffect, useState, type RefObject } from "react";
 
 import { OVERLAY_CLEARANCE } from "./floatingLayout";
 import type { ListItem } from "./listItems";
@@ -8,35 +8,37 @@ export type RevealRequest = {
   itemKey: string;
   /** "start" puts the item at the top. "nearest" scrolls only if the item is out of view. */
   alignment: "start" | "nearest";
-  onEnd: (isInList: boolean) => void;
+  onHandled: (isInList: boolean) => void;
 };
 
-/** Scrolls the item of `request` into view, once for each request. */
+/** Scrolls the item of `request` into view, once for each request. Returns true until it is there. */
 export function useItemReveal(
   listRef: RefObject<LegendListRef | null>,
   items: readonly ListItem[],
   request: RevealRequest | null,
-): void {
-  const revealItem = useEffectEvent(({ itemKey, alignment, onEnd }: RevealRequest) => {
+): boolean {
+  const [isScrolling, setIsScrolling] = useState(false);
+
+  const revealItem = useEffectEvent(async ({ itemKey, alignment, onHandled }: RevealRequest) => {
+    const list = listRef.current;
     const index = items.findIndex((item) => item.key === itemKey);
-    onEnd(index !== -1);
-    if (index === -1) {
+    onHandled(index !== -1);
+    if (list === null || index === -1) {
       return;
     }
     const target = { index, animated: false };
-    if (alignment === "start") {
-      void listRef.current?.scrollToIndex(target);
-    } else {
-      void listRef.current?.scrollIndexIntoView({
-        ...target,
-        viewportMargin: { end: OVERLAY_CLEARANCE },
-      });
-    }
+    setIsScrolling(true);
+    await (alignment === "start"
+      ? list.scrollToIndex(target)
+      : list.scrollIndexIntoView({ ...target, viewportMargin: { end: OVERLAY_CLEARANCE } }));
+    setIsScrolling(false);
   });
 
   useLayoutEffect(() => {
     if (request !== null) {
-      revealItem(request);
+      void revealItem(request);
     }
   }, [request]);
+
+  return request !== null || isScrolling;
 }

@@ -22,7 +22,7 @@ export function useSavedTaskReveal(
   return {
     itemKey: savedTask.id,
     alignment: "nearest",
-    onEnd: (isInList) => {
+    onHandled: (isInList) => {
       editing.setSavedTask(undefined);
       if (!isInList) {
         notices.show({ message: describeDestination(savedTask), tone: "info" });

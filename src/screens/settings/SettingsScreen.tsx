@@ -21,7 +21,7 @@ export function SettingsScreen(): ReactElement {
         <ReminderSettings />
         <TaskListSettings />
         <View style={styles.about}>
-          <Icon name="lock-closed-outline" color="textSecondary" size={14} />
+          <Icon name="lock-closed-outline" color="textSecondary" size="xs" />
           <ThemedText variant="caption" color="textSecondary" style={styles.aboutText}>
             {`Dayleaf ${device.appVersion} · All your data stays on this device.`}
           </ThemedText>

@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 
 import { useServices } from "@/services/Services";
 import { useTheme } from "@/theme/useTheme";
@@ -8,7 +8,8 @@ import { useNotificationTaps } from "./useNotificationTaps";
 
 export function RootStack(): ReactElement {
   const { device } = useServices();
-  const { colorScheme, colorTokens } = useTheme();
+  // Rendering the navigators is slow, and the focused tab draws its own background.
+  const { colorScheme, colorTokens } = useDeferredValue(useTheme());
   useNotificationTaps();
 
   const baseTheme = colorScheme === "dark" ? DarkTheme : DefaultTheme;

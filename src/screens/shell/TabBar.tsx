@@ -46,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               onPress={() => selectTab(routeName)}
               style={styles.tab}
             >
-              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size={24} />
+              <Icon name={isSelected ? icon : `${icon}-outline`} color={color} size="lg" />
               <ThemedText
                 variant="captionStrong"
                 color={color}

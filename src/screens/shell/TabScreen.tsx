@@ -1,9 +1,10 @@
 import { useIsFocused } from "expo-router";
 import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { InertView } from "@/components/InertView";
 import { QueryUpdatesContext } from "@/state/queryHooks";
+import { createThemedStyles } from "@/theme/createThemedStyles";
 import { contentColumn } from "@/theme/layoutTokens";
 import { ThemeContext, useTheme } from "@/theme/useTheme";
 
@@ -14,19 +15,23 @@ type TabScreenProps = { children: ReactNode };
  * focused screen: it applies a new theme in the background, and new data when it regains focus.
  */
 export function TabScreen({ children }: TabScreenProps): ReactElement {
+  const styles = useStyles();
   const isFocused = useIsFocused();
   const { top } = useSafeAreaInsets();
   const theme = useTheme();
   const deferredTheme = useDeferredValue(theme);
   return (
-    <InertView
-      testID="tab-screen"
-      isInert={!isFocused}
-      style={[contentColumn, { paddingTop: top }]}
-    >
-      <ThemeContext value={isFocused ? theme : deferredTheme}>
-        <QueryUpdatesContext value={isFocused}>{children}</QueryUpdatesContext>
-      </ThemeContext>
-    </InertView>
+    <View testID="tab-screen" aria-hidden={!isFocused} style={[styles.screen, { paddingTop: top }]}>
+      <View style={styles.column}>
+        <ThemeContext value={isFocused ? theme : deferredTheme}>
+          <QueryUpdatesContext value={isFocused}>{children}</QueryUpdatesContext>
+        </ThemeContext>
+      </View>
+    </View>
   );
 }
+
+const useStyles = createThemedStyles((colorTokens) => ({
+  screen: { flex: 1, backgroundColor: colorTokens.background },
+  column: { ...contentColumn, flex: 1 },
+}));

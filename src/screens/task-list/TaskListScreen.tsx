@@ -16,6 +16,8 @@ import type { RevealRequest } from "../common/useItemReveal";
 import { useSavedTaskReveal } from "../common/useSavedTaskReveal";
 import { VirtualizedTaskList } from "../common/VirtualizedTaskList";
 
+const DRAW_DISTANCE = 250;
+
 export function TaskListScreen(): ReactElement {
   const today = useToday();
   const { formatDateHeading } = useDateFormatter();
@@ -42,7 +44,7 @@ export function TaskListScreen(): ReactElement {
     setCompletedReveal({
       itemKey: "completed",
       alignment: "start",
-      onEnd: () => setCompletedReveal(null),
+      onHandled: () => setCompletedReveal(null),
     });
   }
 
@@ -62,6 +64,7 @@ export function TaskListScreen(): ReactElement {
       <VirtualizedTaskList
         items={buildSectionItems(sections, collapsedKeys)}
         collapsesOnToggle
+        drawDistance={DRAW_DISTANCE}
         revealRequest={savedTaskReveal ?? (completedSection && completedReveal)}
         emptyState={<TaskListEmptyState />}
         onToggleSection={toggleSection}
