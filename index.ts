@@ -10,6 +10,7 @@ import { AppRuntime } from "@/state/AppRuntime";
 void preventAutoHideAsync();
 
 const runtime = new AppRuntime(createPhoneServices());
+runtime.start();
 
 function PhoneApp(): ReactElement {
   return createElement(AppRoot, { runtime });

@@ -4,7 +4,7 @@ const config: ExpoConfig = {
   name: "Dayleaf",
   slug: "dayleaf-preview",
   platforms: ["web"],
-  web: { output: "single", favicon: `${__dirname}/../assets/favicon.png` },
+  web: { output: "single" },
   plugins: [["expo-router", { sitemap: false }]],
   experiments: { reactCompiler: true },
 };

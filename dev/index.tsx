@@ -30,6 +30,7 @@ runtime.loadStore.subscribe(({ status }) => {
   }
 });
 
+runtime.start();
 suppressStrayClicks();
 guardBrowserBack(runtime.editing);
 registerRootComponent(() => (

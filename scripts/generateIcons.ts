@@ -16,6 +16,7 @@ type IconVariant = {
 };
 
 const ASSETS_DIRECTORY = path.join(__dirname, "../assets");
+const PREVIEW_PAGE_PATH = path.join(__dirname, "../dev/public/index.html");
 const { light, dark } = COLOR_TOKENS;
 
 const APP_ICON = { size: 1024, logoScale: 0.62 };
@@ -32,13 +33,13 @@ const ICON_VARIANTS: Record<string, IconVariant> = {
   "icon-notification.png": { size: 96, logoScale: 0.9, logoColor: "white" },
   "splash-light.png": { ...SPLASH_ICON, logoColor: light.primary },
   "splash-dark.png": { ...SPLASH_ICON, logoColor: dark.primary },
-  "favicon.png": {
-    size: 48,
-    logoScale: 0.74,
-    logoColor: light.onPrimary,
-    backgroundColor: light.primary,
-    cornerRadius: 10,
-  },
+};
+const FAVICON: IconVariant = {
+  size: 32,
+  logoScale: 0.74,
+  logoColor: light.onPrimary,
+  backgroundColor: light.primary,
+  cornerRadius: 7,
 };
 
 function renderIcon(logoSvg: string, variant: IconVariant): Buffer {
@@ -56,3 +57,8 @@ const logoSvg = readFileSync(path.join(ASSETS_DIRECTORY, "logo.svg"), "utf8");
 for (const [fileName, variant] of Object.entries(ICON_VARIANTS)) {
   writeFileSync(path.join(ASSETS_DIRECTORY, fileName), renderIcon(logoSvg, variant));
 }
+
+// The favicon is inline, because Chromium requests a linked one again on every navigation.
+const faviconUrl = `data:image/png;base64,${renderIcon(logoSvg, FAVICON).toString("base64")}`;
+const previewPage = readFileSync(PREVIEW_PAGE_PATH, "utf8");
+writeFileSync(PREVIEW_PAGE_PATH, previewPage.replace(/data:image\/png[^"]*/, faviconUrl));

@@ -1,5 +1,6 @@
 import { createStore } from "zustand/vanilla";
 
+import { compareStrings } from "@/domain/taskOrder";
 import { getNotificationId, type NotificationPermission, type Notifier } from "@/services/Notifier";
 
 export type FakeNotification = {
@@ -55,7 +56,7 @@ export class FakeNotifier implements Notifier {
       pending: [
         ...pending.filter((notification) => notification.id !== id),
         { id, taskId, fireAt: fireAt.toISOString(), title, body },
-      ].sort((first, second) => Date.parse(first.fireAt) - Date.parse(second.fireAt)),
+      ].sort((first, second) => compareStrings(first.fireAt, second.fireAt)),
     });
     return id;
   }

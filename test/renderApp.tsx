@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import path from "node:path";
 
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { useEffect } from "react";
 import { ScrollView, View } from "react-native";
 
 import { AppProviders } from "@/screens/shell/AppProviders";
@@ -43,9 +44,13 @@ export async function renderApp(services: Services) {
   jest.useFakeTimers({ now: new Date(NOW) });
   jest.mocked(View.prototype.measure).mockImplementation(measureView);
   const runtime = new AppRuntime(services);
-  const view = renderRouter(ROUTES_DIRECTORY, {
-    wrapper: ({ children }) => <AppProviders runtime={runtime}>{children}</AppProviders>,
-  });
+
+  function Wrapper({ children }) {
+    useEffect(() => runtime.start(), []);
+    return <AppProviders runtime={runtime}>{children}</AppProviders>;
+  }
+
+  const view = renderRouter(ROUTES_DIRECTORY, { wrapper: Wrapper });
   await waitUntilSettled();
   return view;
 }

@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 
 import { isLocalDate, type LocalDate } from "./localDate";
-import { LOCAL_TIME_PATTERN, toLocalDate } from "./localTime";
+import { INSTANT_PATTERN, LOCAL_TIME_PATTERN, toLocalDate } from "./localTime";
 import { isWithinLength } from "./text";
 
 export const MAX_TITLE_LENGTH = 200;
@@ -17,7 +17,8 @@ export type ReminderOffset = (typeof REMINDER_OFFSETS)[number];
 export const reminderOffsetSchema = z.custom<ReminderOffset>((value) =>
   REMINDER_OFFSETS.some((offset) => offset === value),
 );
-export const instantSchema = z.string().datetime();
+// `z.string().datetime()` compiles its pattern on every call, which doubles the cost of a row.
+export const instantSchema = z.string().regex(INSTANT_PATTERN);
 const localDateSchema = z.string().refine(isLocalDate, "Choose a date from 1900 to 2999");
 const INTERVAL_MESSAGE = `Enter a number from 1 to ${MAX_REPEAT_INTERVAL}`;
 

@@ -3,8 +3,8 @@ import { Keyboard } from "react-native";
 
 import { createRequiredContext } from "@/services/createRequiredContext";
 
+import { InertView } from "./InertView";
 import { SheetOverlay } from "./SheetOverlay";
-import { InertView } from "../InertView";
 import { usePresence } from "../usePresence";
 
 type SheetControls = {

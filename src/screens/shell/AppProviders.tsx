@@ -14,11 +14,10 @@ import { AppThemeProvider } from "./AppThemeProvider";
 
 type AppProvidersProps = { runtime: AppRuntime; children: ReactNode };
 
-/** Runs `runtime` while mounted, and provides it and its parts to `children`. */
+/** Provides a started `runtime` and its parts to `children`. */
 export function AppProviders({ runtime, children }: AppProvidersProps): ReactElement {
   const dateFormatter = useStore(runtime.region.store, (region) => region.dateFormatter);
 
-  useEffect(() => runtime.start(), [runtime]);
   useEffect(() => {
     const subscription = AppState.addEventListener("change", (appState) => {
       if (appState === "active") {

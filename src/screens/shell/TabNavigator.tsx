@@ -1,23 +1,21 @@
-import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 
-import { InertView } from "@/components/InertView";
 import { SheetHost } from "@/components/sheet/SheetHost";
 
+import { FocusScope } from "./FocusScope";
 import { SnackbarHost } from "./SnackbarHost";
 import { TabBar, TABS } from "./TabBar";
 import { TabScreen } from "./TabScreen";
 
 export function TabNavigator(): ReactElement {
-  const isFocused = useIsFocused();
   return (
-    <InertView isInert={!isFocused}>
+    <FocusScope>
       <SheetHost>
         <Tabs
           tabBar={(props) => <TabBar {...props} />}
           screenLayout={({ children }) => <TabScreen>{children}</TabScreen>}
-          screenOptions={{ headerShown: false }}
+          screenOptions={{ headerShown: false, lazy: false }}
         >
           {TABS.map(({ routeName }) => (
             <Tabs.Screen key={routeName} name={routeName} />
@@ -25,6 +23,6 @@ export function TabNavigator(): ReactElement {
         </Tabs>
         <SnackbarHost />
       </SheetHost>
-    </InertView>
+    </FocusScope>
   );
 }

@@ -8,11 +8,13 @@ import { createThemedStyles } from "@/theme/createThemedStyles";
 import { contentColumn } from "@/theme/layoutTokens";
 import { ThemeContext, useTheme } from "@/theme/useTheme";
 
+import { FocusScope } from "./FocusScope";
+
 type TabScreenProps = { children: ReactNode };
 
 /**
  * The frame of a tab: a centered column below the status bar. An unfocused tab does not slow the
- * focused screen: it applies a new theme in the background, and new data when it regains focus.
+ * focused screen: it mounts and changes theme in the background, and takes new data on focus.
  */
 export function TabScreen({ children }: TabScreenProps): ReactElement {
   const styles = useStyles();
@@ -20,14 +22,15 @@ export function TabScreen({ children }: TabScreenProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const theme = useTheme();
   const deferredTheme = useDeferredValue(theme);
+  const isPreloaded = useDeferredValue(true, false);
   return (
-    <View testID="tab-screen" aria-hidden={!isFocused} style={[styles.screen, { paddingTop: top }]}>
-      <View style={styles.column}>
-        <ThemeContext value={isFocused ? theme : deferredTheme}>
-          <QueryUpdatesContext value={isFocused}>{children}</QueryUpdatesContext>
-        </ThemeContext>
-      </View>
-    </View>
+    <FocusScope style={[styles.screen, { paddingTop: top }]}>
+      <ThemeContext value={isFocused ? theme : deferredTheme}>
+        <QueryUpdatesContext value={isFocused}>
+          <View style={styles.column}>{(isFocused || isPreloaded) && children}</View>
+        </QueryUpdatesContext>
+      </ThemeContext>
+    </FocusScope>
   );
 }
 

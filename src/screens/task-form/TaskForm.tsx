@@ -1,5 +1,5 @@
 import { useNavigation } from "expo-router";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,11 +14,7 @@ import { useRuntime } from "@/state/runtimeHooks";
 import { contentColumn, SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 
 import { DoubleTapShield } from "./DoubleTapShield";
-import { DueDateField } from "./DueDateField";
-import { DueTimeField } from "./DueTimeField";
-import { ReminderField } from "./ReminderField";
-import { RepeatCard } from "./RepeatCard";
-import { SeriesPreview } from "./SeriesPreview";
+import { ScheduleCards } from "./ScheduleCards";
 import { TaskFormHeader } from "./TaskFormHeader";
 import { TextCard } from "./TextCard";
 import { useDiscardGuard } from "./useDiscardGuard";
@@ -41,7 +37,8 @@ export function TaskForm({ task, savedDraft, initialTitle }: TaskFormProps): Rea
   const { draft, fields, errors, hasChanges, changeDraft } = useTaskDraft(savedDraft, initialTitle);
   const closeEditor = useDiscardGuard(hasChanges);
   const { requestSave, requestDeletion } = useTaskSubmission(closeEditor);
-  const isRepeating = draft.repeatRule !== "none";
+  // The editor starts to appear with its text fields, and the other cards render right after.
+  const isFullyRendered = useDeferredValue(true, false);
 
   function submitForm(): void {
     if (task !== null && !hasChanges) {
@@ -73,31 +70,10 @@ export function TaskForm({ task, savedDraft, initialTitle }: TaskFormProps): Rea
           autoFocus={task === null}
           onSubmit={submitForm}
         />
-        <Card>
-          <DueDateField dueDate={draft.dueDate} onChange={changeDraft} />
-          <DueTimeField
-            dueTime={draft.dueTime}
-            hasDueDate={draft.dueDate !== null}
-            onChange={changeDraft}
-          />
-          <ReminderField
-            dueDate={draft.dueDate}
-            dueTime={draft.dueTime}
-            offset={draft.reminderOffsetMin}
-            isRepeating={isRepeating}
-            onChange={changeDraft}
-          />
-        </Card>
-        <RepeatCard
-          draft={draft}
-          errors={errors}
-          onChange={changeDraft}
-          isDone={task?.status === "done"}
-        />
-        {isRepeating && !errors.repeatInterval && !errors.repeatEndDate && (
-          <SeriesPreview draft={draft} task={task} />
+        {isFullyRendered && (
+          <ScheduleCards draft={draft} errors={errors} onChange={changeDraft} task={task} />
         )}
-        {task !== null && (
+        {isFullyRendered && task !== null && (
           <Card>
             <DestructiveRow label="Delete" onPress={() => requestDeletion(task)} />
           </Card>
