@@ -1,7 +1,7 @@
 import type { ChangeSet } from "@/domain/changeSet";
 import { isDateInRange, type DateRange } from "@/domain/localDate";
 import type { Settings } from "@/domain/settings";
-import { getCalendarDate, isSeriesHead, taskSchema, type Task } from "@/domain/task";
+import { getCalendarDate, isSeriesHead, createTaskValidator, type Task } from "@/domain/task";
 import { matchesFilter, sortTasks, type TaskFilter } from "@/domain/taskFilter";
 import type { Repository, ScheduledNotification } from "@/services/Repository";
 
@@ -48,9 +48,12 @@ export class InMemoryRepository implements Repository {
   ) {
     this.writeFailure.throwIfArmed();
     const changeSet = buildChangeSet(this.tasks.filter((task) => taskIds.includes(task.id)));
+    if (!changeSet.after.every(createTaskValidator())) {
+      throw new Error("CHECK constraint failed: Task");
+    }
     const tasks = [
       ...this.tasks.filter((task) => !changeSet.before.some(({ id }) => id === task.id)),
-      ...changeSet.after.map((task) => taskSchema.parse(task)),
+      ...changeSet.after,
     ];
     assertUnique(
       "id",

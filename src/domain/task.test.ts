@@ -1,8 +1,10 @@
-import { taskSchema } from "./task";
+import { createTaskValidator } from "./task";
 import { BINS, DENTIST, MILK, NOW, PILL, RENT, TRAIN } from "../../test/scenario";
 
-test.each([MILK, DENTIST, TRAIN, PILL, RENT, BINS])("taskSchema accepts $title", (task) => {
-  expect(taskSchema.parse(task)).toEqual(task);
+const isTask = createTaskValidator();
+
+test.each([MILK, DENTIST, TRAIN, PILL, RENT, BINS])("the task validator accepts $title", (task) => {
+  expect(isTask(task)).toBe(true);
 });
 
 test.each([
@@ -18,6 +20,6 @@ test.each([
   ["a done series head", { ...PILL, status: "done", completedAt: NOW }],
   ["a series head without dueDate", { ...BINS, dueDate: null }],
   ["a series head without seriesId", { ...BINS, seriesId: null }],
-])("taskSchema rejects %s", (_description, row) => {
-  expect(taskSchema.safeParse(row).success).toBe(false);
+])("the task validator rejects %s", (_description, row) => {
+  expect(isTask(row)).toBe(false);
 });

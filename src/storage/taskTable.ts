@@ -1,7 +1,7 @@
 import type { ChangeSet } from "@/domain/changeSet";
 import { shiftDate, type DateRange, type LocalDate } from "@/domain/localDate";
 import { getStartOfDay, toLocalDate } from "@/domain/localTime";
-import { taskSchema, type Task } from "@/domain/task";
+import { createTaskValidator, type Task } from "@/domain/task";
 import type { TaskFilter } from "@/domain/taskFilter";
 import type { TaskListResult } from "@/services/Repository";
 
@@ -19,12 +19,12 @@ function getRangeParameters({ start, end }: DateRange): SqlValue[] {
 }
 
 export function parseTaskRows(rows: readonly SqlRow[]): TaskListResult {
+  const isTask = createTaskValidator();
   const tasks: Task[] = [];
   const unreadableIds: string[] = [];
   for (const row of rows) {
-    const result = taskSchema.safeParse(row);
-    if (result.success) {
-      tasks.push(result.data);
+    if (isTask(row)) {
+      tasks.push(row);
     } else {
       unreadableIds.push(String(row.id));
     }

@@ -13,18 +13,20 @@ type HeadingItemRowProps = { item: HeadingItem; onToggle?: (key: string) => void
 
 export function HeadingItemRow({ item, onToggle }: HeadingItemRowProps): ReactElement {
   const { key, title, taskCount, isAlert, isExpanded } = item;
-  const accessibleName = `${title}, ${formatCount(taskCount, "task")}`;
+  const countLabel = formatCount(taskCount, "task");
+  const accessibleName = `${title}, ${countLabel}`;
+  const isCollapsible = isExpanded !== undefined;
   const text = (
     <>
       <ThemedText variant="heading" color={isAlert ? "error" : "textPrimary"} style={styles.title}>
         {title}
       </ThemedText>
       <ThemedText variant="callout" color="textSecondary" style={styles.count}>
-        {taskCount > 0 ? taskCount : ""}
+        {taskCount > 0 && (isCollapsible ? taskCount : countLabel)}
       </ThemedText>
     </>
   );
-  return isExpanded === undefined ? (
+  return !isCollapsible ? (
     <View accessible role="heading" aria-label={accessibleName} style={styles.heading}>
       {text}
     </View>

@@ -1,12 +1,12 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
 import { useScrollToTop } from "expo-router";
 import { useRef, useState, type ReactElement } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { ThemedText } from "@/components/ThemedText";
 import { useHeldValue } from "@/state/useHeldValue";
-import { SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
+import { FLOATING_BUTTON_SIZE, SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 
 import { OVERLAY_CLEARANCE } from "./floatingLayout";
 import { HeadingItemRow } from "./HeadingItemRow";
@@ -63,6 +63,9 @@ export function VirtualizedTaskList({
     }
   }
 
+  if (displayedItems.length === 0) {
+    return <ScrollView contentContainerStyle={styles.content}>{emptyState}</ScrollView>;
+  }
   return (
     <LegendList
       ref={listRef}
@@ -77,7 +80,6 @@ export function VirtualizedTaskList({
       estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
       keyboardShouldPersistTaps="handled"
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
       style={styles.list}
       contentContainerStyle={styles.content}
     />
@@ -87,5 +89,9 @@ export function VirtualizedTaskList({
 const styles = StyleSheet.create({
   list: { flex: 1 },
   content: { flexGrow: 1, paddingBottom: OVERLAY_CLEARANCE },
-  message: { paddingHorizontal: SCREEN_MARGIN + spacingScale.xs, paddingVertical: spacingScale.sm },
+  message: {
+    paddingStart: SCREEN_MARGIN + spacingScale.xs,
+    paddingEnd: SCREEN_MARGIN + FLOATING_BUTTON_SIZE,
+    paddingVertical: spacingScale.sm,
+  },
 });

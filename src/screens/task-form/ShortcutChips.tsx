@@ -17,25 +17,25 @@ export function ShortcutChips({
   onSelect,
 }: ShortcutChipsProps): ReactElement {
   return (
-    <View style={styles.chips}>
-      {shortcuts.map(({ label, value }) => (
-        <Chip
-          key={label}
-          label={label}
-          isSelected={value === selectedValue}
-          onPress={() => onSelect(value)}
-        />
-      ))}
+    <View style={styles.row}>
+      <View style={styles.indent} />
+      <View style={styles.chips}>
+        {shortcuts.map(({ label, value }) => (
+          <Chip
+            key={label}
+            label={label}
+            isSelected={value === selectedValue}
+            onPress={() => onSelect(value)}
+          />
+        ))}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    columnGap: spacingScale.sm,
-    paddingStart: ROW_LABEL_INSET,
-    paddingBottom: spacingScale.sm,
-  },
+  row: { flexDirection: "row", paddingEnd: spacingScale.sm, paddingBottom: spacingScale.sm },
+  // On a narrow screen, the indent shrinks before the chips wrap.
+  indent: { flex: 1, minWidth: spacingScale.md, maxWidth: ROW_LABEL_INSET },
+  chips: { flexShrink: 1, flexDirection: "row", flexWrap: "wrap", columnGap: spacingScale.sm },
 });

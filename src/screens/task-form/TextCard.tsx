@@ -62,7 +62,13 @@ export function TextCard({
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacingScale.lg, paddingVertical: spacingScale.sm },
+  // The minimum height includes the title's hint, so the cards below stay put when it disappears.
+  content: { minHeight: 134, paddingHorizontal: spacingScale.lg, paddingVertical: spacingScale.sm },
   title: { minHeight: MIN_TOUCH_SIZE, paddingTop: spacingScale.sm, paddingBottom: spacingScale.xs },
-  notes: { minHeight: 72, paddingVertical: spacingScale.xs, verticalAlign: "top" },
+  notes: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacingScale.xs,
+    verticalAlign: "top",
+  },
 });
