@@ -55,6 +55,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ["expo-router", { sitemap: false }],
+    // The interface is in English, so its layout stays left-to-right on every device.
+    ["expo-localization", { supportsRTL: false }],
     [
       "expo-splash-screen",
       {

@@ -5,6 +5,7 @@ import { registerRootComponent } from "expo";
 import { randomUUID } from "expo-crypto";
 
 import { createDevControls } from "./devControls";
+import { enableSpaceActivation } from "./enableSpaceActivation";
 import { guardBrowserBack } from "./guardBrowserBack";
 import { previewDateTimePicker } from "./pickers/previewDateTimePicker";
 import { previewDevice } from "./previewDevice";
@@ -32,6 +33,7 @@ runtime.loadStore.subscribe(({ status }) => {
 
 runtime.start();
 suppressStrayClicks();
+enableSpaceActivation();
 guardBrowserBack(runtime.editing);
 registerRootComponent(() => (
   <PreviewFrame runtime={runtime} notifier={notifier} devControls={devControls} />

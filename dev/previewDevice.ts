@@ -8,6 +8,7 @@ export const previewDevice: Device = {
   // In a browser, "modal" hides the tabs, and their lists lose their layout.
   editorPresentation: "transparentModal",
   isModalFullScreen: true,
+  tabRole: "tab",
   getRegionalSettings,
 
   applyTheme(_theme, backgroundColor) {
@@ -18,6 +19,13 @@ export const previewDevice: Device = {
   hideSplashScreen() {},
   playHaptic() {},
   announceMessage() {},
+
+  focusElement(element) {
+    if (element instanceof HTMLElement && !document.activeElement?.closest("[role=dialog]")) {
+      element.tabIndex = -1;
+      element.focus({ preventScroll: true });
+    }
+  },
 
   interceptBackButton(handler) {
     const handleKeyDown = (event: KeyboardEvent): void => {

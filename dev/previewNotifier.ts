@@ -1,15 +1,17 @@
 import { FakeNotifier, type FakeNotifierState } from "../test/FakeNotifier";
 
-const STORAGE_KEY = "dayleaf-preview-notifier";
+const NOTIFIER_STATE_KEY = "dayleaf-preview-notifier";
 const POLL_INTERVAL_MS = 1000;
 
 /** Returns a fake notifier that follows the page's clock and keeps its state across reloads. */
 export function createPreviewNotifier(): FakeNotifier {
   const notifier = new FakeNotifier();
   notifier.store.setState(
-    JSON.parse(localStorage.getItem(STORAGE_KEY) ?? "{}") as Partial<FakeNotifierState>,
+    JSON.parse(localStorage.getItem(NOTIFIER_STATE_KEY) ?? "{}") as Partial<FakeNotifierState>,
   );
-  notifier.store.subscribe((state) => localStorage.setItem(STORAGE_KEY, JSON.stringify(state)));
+  notifier.store.subscribe((state) =>
+    localStorage.setItem(NOTIFIER_STATE_KEY, JSON.stringify(state)),
+  );
 
   const deliverDueNotifications = (): void => void notifier.advanceClock(new Date());
   deliverDueNotifications();

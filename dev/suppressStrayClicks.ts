@@ -1,16 +1,18 @@
 import { PAN_ACTIVATION_DISTANCE } from "@/theme/motionTokens";
 
 /**
- * Drops two clicks that a phone does not deliver: the one that ends a horizontal drag, and the
- * second click of a double click whose first click closed the screen.
+ * Drops the clicks that a phone does not deliver: after a horizontal drag, after a press on a view
+ * that has since been removed, and the second of a double click whose first closed the screen.
  */
 export function suppressStrayClicks(): void {
   let startX = 0;
   let hasDragged = false;
+  let pressedNode: Node | null = null;
   let previousButton: Element | null = null;
 
   function handlePointerDown(event: PointerEvent): void {
     startX = event.clientX;
+    pressedNode = event.target as Node;
     hasDragged = false;
   }
 
@@ -20,8 +22,9 @@ export function suppressStrayClicks(): void {
 
   function handleClick(event: MouseEvent): void {
     const clickCount = event.detail;
+    const isPressCancelled = hasDragged || pressedNode?.isConnected === false;
     if (
-      (clickCount > 0 && hasDragged) ||
+      (clickCount > 0 && isPressCancelled) ||
       (clickCount > 1 && previousButton?.isConnected === false)
     ) {
       event.stopPropagation();

@@ -53,7 +53,7 @@ for (const connectivity of ["online", "offline"]) {
       await app.saveTask();
       await app.completeTask("Pill");
 
-      await expect(app.getText("Completed “Pill” · Next: Thu, Jan 14")).toBeVisible();
+      await expect(app.getText("Completed “Pill” Next: Thu, Jan 14")).toBeVisible();
       await app.getSwitch("Show completed").click();
       await app.expectSections({ Tomorrow: ["Pill"], Completed: ["Pill"] });
     });

@@ -89,3 +89,24 @@ test("keeps Undo available after it fails", async ({ app }) => {
 
   await app.expectSections({ Today: ["Buy milk"] });
 });
+
+test("applies no swipe or key press on a departing row to another task", async ({ app, page }) => {
+  const titles = Array.from({ length: 80 }, (_, index) => `Task ${index + 10}`);
+  await app.dev.seedTasks(titles.map((title) => ({ ...MILK, id: title, title })));
+  await app.getRow("Task 12").hover();
+  for (const deltaY of [900, -900]) {
+    await page.mouse.wheel(0, deltaY);
+    await page.clock.runFor(1000);
+  }
+
+  for (const title of titles.slice(0, 3)) {
+    await app.startDrag(app.getRow(title), -160);
+    await app.getCheckbox(title).press("Enter");
+    await expect(app.getCheckbox(title)).toHaveCount(0);
+    await page.mouse.up();
+    await page.keyboard.press("Enter");
+  }
+
+  const openTasks = (await app.dev.listTasks()).filter((task) => task.status === "open");
+  expect(openTasks.map((task) => task.title)).toEqual(titles.slice(3));
+});

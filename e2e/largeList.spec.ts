@@ -41,7 +41,8 @@ test("stays usable with 2,000 open tasks, 200 series and 20,000 done tasks", asy
     await app.getSwitch("Show completed").click();
     await expect(app.getRow("Completed")).toBeInViewport({ ratio: 0.9 });
     await expectFilledViewport();
-    await app.getSwitch("Show completed").click();
+    await app.getSwitch("Show completed").press("Space");
+    await expect(app.getRow("Overdue")).toBeInViewport();
     await expectFilledViewport();
   });
 

@@ -33,8 +33,11 @@ test.describe("with permission", () => {
     await expect(app.getRow("Notification: Tea")).toHaveCount(0);
   });
 
-  test("opens the Tasks tab when the tapped task no longer exists", async ({ app }) => {
+  test("closes a sheet and opens the Tasks tab when the tapped task no longer exists", async ({
+    app,
+  }) => {
     await app.openTab("Settings");
+    await app.getRow("Default reminder").click();
     await app.dev.tapNotification("deleted-task");
 
     await expect(app.getText("That task no longer exists.")).toBeVisible();

@@ -3,7 +3,12 @@ import { copyFile, mkdir } from "node:fs/promises";
 import { test } from "./support/fixtures";
 import { SAMPLE_TIME, visitScreenStates } from "./support/screenStates";
 
-const README_STATES = ["tasks", "editor", "calendar", "settings"];
+const README_FILE_NAMES = [
+  "tasks-light.png",
+  "editor-light.png",
+  "calendar-dark.png",
+  "settings-dark.png",
+];
 const README_WIDTH = 390;
 const README_DIRECTORY = "docs/screenshots";
 const VIEWPORTS = [
@@ -27,7 +32,7 @@ for (const viewport of VIEWPORTS) {
           const fileName = `${stateName}-${colorScheme}.png`;
           const path = `dist/screenshots/${viewport.width}/${fileName}`;
           await page.screenshot({ path, style: "* { outline: none !important }" });
-          if (viewport.width === README_WIDTH && README_STATES.includes(stateName)) {
+          if (viewport.width === README_WIDTH && README_FILE_NAMES.includes(fileName)) {
             await copyFile(path, `${README_DIRECTORY}/${fileName}`);
           }
         });

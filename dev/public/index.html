@@ -24,6 +24,7 @@
       textarea {
         field-sizing: content;
       }
+      h1,
       input,
       textarea {
         outline: none;

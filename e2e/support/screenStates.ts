@@ -76,6 +76,7 @@ export async function visitScreenStates(
   await app.startDrag(app.getRow("Buy milk"), -130);
   await reportState("tasks-swipe");
   await page.mouse.up();
+  await app.getButton("Undo").waitFor();
   await app.getTextbox("Add a task for today").fill("Walk the dog");
   await reportState("tasks-undo");
   await app.getSwitch("Show completed").click();

@@ -4,14 +4,14 @@ import { View } from "react-native";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { centeredRow, cornerRadii, SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { ThemedText } from "./ThemedText";
 import { Touchable } from "./Touchable";
 import { useAnnouncement } from "./useAnnouncement";
 
 type BannerProps = {
   tone: "warning" | "error";
-  icon?: IconName;
+  icon?: GlyphName;
   message: string;
   /** Makes the banner a button. Without it, the banner is an alert. */
   onPress?: () => void;

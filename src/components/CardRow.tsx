@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import type { ColorName } from "@/theme/colorTokens";
 import { centeredRow, spacingScale } from "@/theme/layoutTokens";
 
-import { Icon, ICON_SIZE, type IconName } from "./Icon";
+import { Icon, ICON_SIZE, type GlyphName } from "./Icon";
 import { ThemedText } from "./ThemedText";
 
 /** The distance from a card's edge to a row's label, for content that aligns with the label. */
@@ -18,7 +18,7 @@ export const rowMessageStyle = {
 };
 
 type CardRowProps = {
-  icon: IconName;
+  icon: GlyphName;
   label: string;
   color?: ColorName;
   /** Shown opposite the label, or below it when both do not fit on one line. */

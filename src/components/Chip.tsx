@@ -4,14 +4,14 @@ import { View } from "react-native";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { centeredRow, cornerRadii, MIN_TOUCH_SIZE, spacingScale } from "@/theme/layoutTokens";
 
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { getSelectionProps } from "./selectionProps";
 import { ThemedText } from "./ThemedText";
 import { Touchable } from "./Touchable";
 
 type ChipProps = {
   label: string;
-  icon?: IconName;
+  icon?: GlyphName;
   role?: "button" | "switch";
   isSelected: boolean;
   onPress: () => void;

@@ -5,11 +5,11 @@ import { createThemedStyles } from "@/theme/createThemedStyles";
 import { centeredContent, createCircleStyle, spacingScale } from "@/theme/layoutTokens";
 
 import { Button } from "./Button";
-import { Icon, type IconName } from "./Icon";
+import { Icon, type GlyphName } from "./Icon";
 import { ThemedText } from "./ThemedText";
 
 export type EmptyStateProps = {
-  icon: IconName;
+  icon: GlyphName;
   title?: string;
   message: string;
   /** The technical cause of an error. */

@@ -5,14 +5,14 @@ import { StyleSheet, Text } from "react-native";
 import type { ColorName } from "@/theme/colorTokens";
 import { useTextColorStyles } from "@/theme/textStyles";
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type GlyphName = keyof typeof Ionicons.glyphMap;
 export type IconSize = keyof typeof sizeStyles;
 
 export const ICON_FONT = Ionicons.font;
 /** The width of an icon of the default size. */
 export const ICON_SIZE = 20;
 
-type IconProps = { name: IconName; color?: ColorName; size?: IconSize };
+type IconProps = { name: GlyphName; color?: ColorName; size?: IconSize };
 
 /**
  * A decorative glyph. The control around it carries the accessible name. It is one `Text`, because

@@ -4,12 +4,12 @@ import { StyleSheet } from "react-native";
 import type { ColorName } from "@/theme/colorTokens";
 import { createCircleStyle, MIN_TOUCH_SIZE } from "@/theme/layoutTokens";
 
-import { Icon, type IconName, type IconSize } from "./Icon";
+import { Icon, type GlyphName, type IconSize } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 type IconButtonProps = TouchableProps & {
   label: string;
-  icon: IconName;
+  icon: GlyphName;
   iconColor?: ColorName;
   iconSize?: IconSize;
 };

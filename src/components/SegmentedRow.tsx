@@ -6,12 +6,12 @@ import { cornerRadii, MIN_TOUCH_SIZE, spacingScale } from "@/theme/layoutTokens"
 import { useTheme } from "@/theme/useTheme";
 
 import { CardRow } from "./CardRow";
-import type { IconName } from "./Icon";
+import type { GlyphName } from "./Icon";
 
 const LABEL_FONT = { fontSize: 14, fontWeight: "500" } as const;
 
 type SegmentedRowProps<Value> = {
-  icon: IconName;
+  icon: GlyphName;
   label: string;
   options: readonly { value: Value; label: string }[];
   value: Value;

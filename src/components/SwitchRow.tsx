@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { I18nManager, View } from "react-native";
+import { View } from "react-native";
 import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 
 import { createThemedStyles } from "@/theme/createThemedStyles";
@@ -7,16 +7,15 @@ import { cornerRadii, createCircleStyle } from "@/theme/layoutTokens";
 import { ENTER_TIMING } from "@/theme/motionTokens";
 
 import { CardRow } from "./CardRow";
-import type { IconName } from "./Icon";
+import type { GlyphName } from "./Icon";
 import { Touchable } from "./Touchable";
 
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 18;
 const TRACK_PADDING = 3;
-const CHECKED_OFFSET = I18nManager.isRTL ? -THUMB_TRAVEL : THUMB_TRAVEL;
 
 type SwitchRowProps = {
-  icon: IconName;
+  icon: GlyphName;
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
@@ -26,7 +25,7 @@ type SwitchRowProps = {
 export function SwitchRow({ icon, label, isChecked, onChange }: SwitchRowProps): ReactElement {
   const styles = useStyles();
   const thumbStyle = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(isChecked ? CHECKED_OFFSET : 0, ENTER_TIMING) }],
+    transform: [{ translateX: withTiming(isChecked ? THUMB_TRAVEL : 0, ENTER_TIMING) }],
   }));
   return (
     <Touchable

@@ -1,10 +1,10 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { Text, type TextProps } from "react-native";
 
 import type { ColorName } from "@/theme/colorTokens";
 import { textStyles, useTextColorStyles, type TextVariant } from "@/theme/textStyles";
 
-type ThemedTextProps = TextProps & { variant?: TextVariant; color?: ColorName };
+type ThemedTextProps = TextProps & { ref?: Ref<Text>; variant?: TextVariant; color?: ColorName };
 
 export function ThemedText({
   variant = "body",

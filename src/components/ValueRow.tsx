@@ -4,13 +4,13 @@ import { StyleSheet, View } from "react-native";
 import { spacingScale } from "@/theme/layoutTokens";
 
 import { CardRow } from "./CardRow";
-import { Icon, ICON_SIZE, type IconName } from "./Icon";
+import { Icon, ICON_SIZE, type GlyphName } from "./Icon";
 import { IconButton } from "./IconButton";
 import { ThemedText } from "./ThemedText";
 import { Touchable } from "./Touchable";
 
 type ValueRowProps = {
-  icon: IconName;
+  icon: GlyphName;
   label: string;
   /** Null shows `placeholder`. */
   value: string | null;

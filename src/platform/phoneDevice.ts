@@ -19,6 +19,7 @@ export const phoneDevice: Device = {
   appVersion: Constants.expoConfig?.version ?? "",
   editorPresentation: "modal",
   isModalFullScreen: Platform.OS === "android",
+  tabRole: Platform.OS === "ios" ? "button" : "tab",
 
   getRegionalSettings,
   applyTheme(theme, backgroundColor) {
@@ -35,6 +36,7 @@ export const phoneDevice: Device = {
       AccessibilityInfo.announceForAccessibility(message);
     }
   },
+  focusElement: (element) => AccessibilityInfo.sendAccessibilityEvent(element, "focus"),
   interceptBackButton(handler) {
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       handler();

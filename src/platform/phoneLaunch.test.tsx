@@ -29,4 +29,6 @@ test("saves a task with a reminder, and opens it from a tap that starts the app"
   expect(await screen.findByLabelText("Title")).toHaveDisplayValue("Call the dentist");
   await pressControl("Cancel");
   expect(screen.getByRole("checkbox", { name: "Call the dentist" })).toBeOnTheScreen();
+  await pressControl("Add task");
+  expect(screen.getByLabelText("Title")).toHaveDisplayValue("");
 });

@@ -79,6 +79,8 @@ test("asks before going back discards changes, and closes the sheet on the back 
 
   act(() => router.back());
   expect(screen.getByText("Discard changes?")).toBeOnTheScreen();
+  await waitUntilSettled();
+  expect(services.device.focusElement).toHaveBeenCalledTimes(1);
   act(services.device.interceptBackButton.mock.lastCall[0]);
   expect(screen.getByLabelText("Title")).toHaveDisplayValue("Buy bread");
 

@@ -1,3 +1,5 @@
+import type { HostInstance } from "react-native";
+
 import type { WeekStart } from "@/domain/localDate";
 import type { ThemePreference } from "@/domain/settings";
 
@@ -19,6 +21,8 @@ export interface Device {
   readonly editorPresentation: "modal" | "transparentModal";
   /** Whether a modal screen extends under the status bar. An iOS page sheet starts below it. */
   readonly isModalFullScreen: boolean;
+  /** VoiceOver has no trait for "tab". */
+  readonly tabRole: "tab" | "button";
 
   getRegionalSettings(): RegionalSettings;
   /** Applies `theme` to native dialogs and `backgroundColor` to the root view. */
@@ -27,6 +31,8 @@ export interface Device {
   playHaptic(effect: HapticEffect): void;
   /** Speaks `message` on platforms whose screen reader ignores `aria-live`. */
   announceMessage(message: string): void;
+  /** Moves the screen reader's focus to `element`. */
+  focusElement(element: HostInstance): void;
   /** Routes Android's back button to `handler`. Returns the function that restores it. */
   interceptBackButton(handler: () => void): () => void;
   openSystemSettings(): Promise<void>;

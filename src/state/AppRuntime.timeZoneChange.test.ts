@@ -14,7 +14,7 @@ const RELOAD_BLOCKERS = {
   },
   "a task write"({ runtime, repository }) {
     const breakpoint = suspendNextCall(repository, "commitChangeSet");
-    void runtime.commands.completeTask(MILK.id);
+    void runtime.commands.editTask(MILK.id, MILK, "future");
     return breakpoint.resume;
   },
   "a settings write"({ runtime, repository }) {
@@ -53,3 +53,16 @@ test.each(Object.entries(RELOAD_BLOCKERS))(
     expect(app.device.reloadApp).toHaveBeenCalledTimes(1);
   },
 );
+
+test("the reload waits until Undo has expired", async () => {
+  const app = await launchApp([MILK]);
+  await app.runCommand("deleteTask", MILK.id, "future");
+  app.device.regionalSettings.timeZone = "Asia/Tokyo";
+
+  app.runtime.handleForeground();
+  await jest.advanceTimersByTimeAsync(4900);
+  expect(app.device.reloadApp).not.toHaveBeenCalled();
+
+  await jest.advanceTimersByTimeAsync(1100);
+  expect(app.device.reloadApp).toHaveBeenCalledTimes(1);
+});

@@ -138,7 +138,8 @@ export class AppRuntime {
     if (!this.region.hasTimeZoneChanged()) {
       return;
     }
-    if (this.editing.hasUnsavedInput() || this.writeQueue.hasPendingWrites()) {
+    const canUndo = this.undoStack.peek() !== undefined;
+    if (canUndo || this.editing.hasUnsavedInput() || this.writeQueue.hasPendingWrites()) {
       this.reloadTimeout.restart(RELOAD_RETRY_DELAY_MS);
     } else {
       void this.services.device.reloadApp();

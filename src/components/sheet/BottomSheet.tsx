@@ -1,16 +1,28 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { ScrollView, StyleSheet, View, type Text } from "react-native";
 
+import { useServices } from "@/services/Services";
 import { SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
+import { ENTER_TIMING } from "@/theme/motionTokens";
 
 import { ThemedText } from "../ThemedText";
-import { useAnnouncement } from "../useAnnouncement";
 
 type BottomSheetProps = { title: string; description?: string; children: ReactNode };
 
 /** The content of a sheet. Show it with `useSheetHost().openSheet`. */
 export function BottomSheet({ title, description, children }: BottomSheetProps): ReactElement {
-  useAnnouncement(title);
+  const { device } = useServices();
+  const titleRef = useRef<Text>(null);
+
+  // A screen reader cannot focus the title until it is on the screen.
+  useEffect(() => {
+    const timerId = setTimeout(
+      () => titleRef.current && device.focusElement(titleRef.current),
+      ENTER_TIMING.duration,
+    );
+    return () => clearTimeout(timerId);
+  }, [device]);
+
   return (
     <View role="dialog" aria-label={title} style={styles.dialog}>
       <ScrollView
@@ -19,7 +31,7 @@ export function BottomSheet({ title, description, children }: BottomSheetProps):
         contentContainerStyle={styles.content}
       >
         <View style={styles.header}>
-          <ThemedText role="heading" variant="title">
+          <ThemedText ref={titleRef} role="heading" variant="title">
             {title}
           </ThemedText>
           {description !== undefined && (

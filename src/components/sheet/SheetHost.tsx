@@ -35,10 +35,7 @@ export function SheetHost({ children }: SheetHostProps): ReactElement {
       Keyboard.dismiss();
       setState((state) => ({ sheet: nextSheet, sheetKey: state.sheetKey + 1 }));
     },
-    closeSheet: () => {
-      Keyboard.dismiss();
-      setState((state) => ({ ...state, sheet: null }));
-    },
+    closeSheet: () => setState((state) => ({ ...state, sheet: null })),
   });
   const { displayedValue: displayedSheet, progress } = usePresence(sheet);
 

@@ -23,13 +23,20 @@ const DELETE_THRESHOLD = 96;
 export type RowExit = { type: "slide" | "collapse"; durationMs: number };
 
 type SwipeableRowProps = {
+  /** An exit is final: remount the row to show it again. */
   exit: RowExit | undefined;
+  onSwipeStart: () => void;
   /** Called when a swipe to the left ends past the threshold. */
   onSwipe: () => void;
   children: ReactNode;
 };
 
-export function SwipeableRow({ exit, onSwipe, children }: SwipeableRowProps): ReactElement {
+export function SwipeableRow({
+  exit,
+  onSwipeStart,
+  onSwipe,
+  children,
+}: SwipeableRowProps): ReactElement {
   const styles = useStyles();
   const { device } = useServices();
   const contentRef = useRef<View>(null);
@@ -39,32 +46,27 @@ export function SwipeableRow({ exit, onSwipe, children }: SwipeableRowProps): Re
 
   useEffect(() => {
     if (exit === undefined) {
-      return undefined;
+      return;
     }
-    let isCancelled = false;
     contentRef.current?.measure((_x, _y, width, height) => {
-      if (isCancelled) {
-        return;
-      }
       if (exit.type === "slide") {
         translateX.set(withTiming(-width, EXIT_TIMING));
       }
       const delayMs = exit.durationMs - EXIT_TIMING.duration;
       collapsedHeight.set(withDelay(delayMs, withTiming(height, EXIT_TIMING), ReduceMotion.Never));
     });
-    // The list recycles this view for another task, or keeps it if the write failed.
-    return () => {
-      isCancelled = true;
-      translateX.set(0);
-      collapsedHeight.set(0);
-    };
   }, [exit, translateX, collapsedHeight]);
+
+  function startSwipe(): void {
+    setIsSwiping(true);
+    onSwipeStart();
+  }
 
   const playThresholdHaptic = (): void => device.playHaptic("medium");
   const swipeGesture = Gesture.Pan()
     .activeOffsetX(-PAN_ACTIVATION_DISTANCE)
     .failOffsetY([-PAN_ACTIVATION_DISTANCE, PAN_ACTIVATION_DISTANCE])
-    .onStart(() => scheduleOnRN(setIsSwiping, true))
+    .onStart(() => scheduleOnRN(startSwipe))
     .onUpdate(({ translationX }) => {
       if (translationX <= -DELETE_THRESHOLD && translateX.get() > -DELETE_THRESHOLD) {
         scheduleOnRN(playThresholdHaptic);

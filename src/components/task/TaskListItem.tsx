@@ -9,7 +9,7 @@ import { cornerRadii, SCREEN_MARGIN } from "@/theme/layoutTokens";
 
 import { SwipeableRow, type RowExit } from "./SwipeableRow";
 import { TaskCheckbox } from "./TaskCheckbox";
-import { TaskSummary } from "./TaskSummary";
+import { TaskDetailsButton } from "./TaskDetailsButton";
 
 export type TaskActions = {
   openTask: (task: Task) => void;
@@ -39,21 +39,31 @@ export function TaskListItem(props: TaskListItemProps): ReactElement {
   // The task bypasses `SwipeableRow` through a ref and a context. A recycled row then renders its
   // content again, but not its gesture handler and its animated view.
   const propsRef = useRef(props);
+  const swipedTaskIdRef = useRef<string>(null);
   useLayoutEffect(() => {
     propsRef.current = props;
   });
 
-  function handleSwipe(): void {
-    const { actions, task, projectedDate } = propsRef.current;
-    actions.requestDeletion(task, projectedDate);
+  function handleSwipeStart(): void {
+    swipedTaskIdRef.current = propsRef.current.task.id;
   }
 
+  function handleSwipe(): void {
+    const { actions, task, projectedDate } = propsRef.current;
+    // The list can recycle the row during a swipe, as when the groups change at midnight.
+    if (task.id === swipedTaskIdRef.current) {
+      actions.requestDeletion(task, projectedDate);
+    }
+  }
+
+  const cornerStyles = [props.isFirst && styles.topCorners, props.isLast && styles.bottomCorners];
   return (
     <ItemPropsContext value={props}>
-      <View style={[styles.row, props.isFirst && styles.firstRow, props.isLast && styles.lastRow]}>
-        <SwipeableRow exit={props.exit} onSwipe={handleSwipe}>
+      <View style={[styles.row, cornerStyles]}>
+        <SwipeableRow exit={props.exit} onSwipeStart={handleSwipeStart} onSwipe={handleSwipe}>
           <ItemContent />
         </SwipeableRow>
+        <View style={[styles.border, props.isFirst && styles.topBorder, cornerStyles]} />
       </View>
     </ItemPropsContext>
   );
@@ -71,7 +81,7 @@ function ItemContent(): ReactElement {
         isProjected={isProjected}
         onPress={isProjected ? openTask : () => actions.toggleTask(task)}
       />
-      <TaskSummary
+      <TaskDetailsButton
         task={task}
         dateLabel={dateLabel}
         isChecked={isChecked}
@@ -84,17 +94,20 @@ function ItemContent(): ReactElement {
 }
 
 const useStyles = createThemedStyles((colorTokens) => ({
-  row: {
-    overflow: "hidden",
-    marginHorizontal: SCREEN_MARGIN,
+  row: { overflow: "hidden", marginHorizontal: SCREEN_MARGIN },
+  // An overlay, because iOS draws a partial border behind the children that fill its corners.
+  border: {
+    position: "absolute",
+    inset: 0,
+    pointerEvents: "none",
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colorTokens.outline,
   },
-  firstRow: {
-    borderTopWidth: 1,
-    borderTopLeftRadius: cornerRadii.card,
-    borderTopRightRadius: cornerRadii.card,
+  topBorder: { borderTopWidth: 1 },
+  topCorners: { borderTopLeftRadius: cornerRadii.card, borderTopRightRadius: cornerRadii.card },
+  bottomCorners: {
+    borderBottomLeftRadius: cornerRadii.card,
+    borderBottomRightRadius: cornerRadii.card,
   },
-  lastRow: { borderBottomLeftRadius: cornerRadii.card, borderBottomRightRadius: cornerRadii.card },
 }));

@@ -79,6 +79,7 @@ export function VirtualizedTaskList({
       drawDistance={isRevealing ? 0 : drawDistance}
       estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       ListHeaderComponent={header}
       style={styles.list}
       contentContainerStyle={styles.content}

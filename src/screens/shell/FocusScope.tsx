@@ -6,7 +6,12 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 export function FocusScope({ style, children }: ViewProps): ReactElement {
   const isFocused = useIsFocused();
   return (
-    <View testID="focus-scope" aria-hidden={!isFocused} style={[styles.scope, style]}>
+    <View
+      testID="focus-scope"
+      aria-hidden={!isFocused}
+      collapsable={false}
+      style={[styles.scope, style]}
+    >
       {children}
     </View>
   );

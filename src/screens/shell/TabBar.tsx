@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { ThemedText } from "@/components/ThemedText";
 import { Touchable } from "@/components/Touchable";
+import { useServices } from "@/services/Services";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { centeredContent, contentColumn } from "@/theme/layoutTokens";
 import { COMPACT_FONT_SCALE } from "@/theme/textStyles";
@@ -19,6 +20,7 @@ export const TABS = [
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
+  const { device } = useServices();
   const height = useTabBarHeight();
   const selectedRoute = state.routes[state.index];
 
@@ -40,7 +42,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={routeName}
-              role="tab"
+              role={device.tabRole}
               aria-label={label}
               aria-selected={isSelected}
               onPress={() => selectTab(routeName)}

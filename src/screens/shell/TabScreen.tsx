@@ -1,8 +1,9 @@
 import { useIsFocused } from "expo-router";
-import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, useEffect, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useSheetHost } from "@/components/sheet/SheetHost";
 import { QueryUpdatesContext } from "@/state/queryHooks";
 import { createThemedStyles } from "@/theme/createThemedStyles";
 import { contentColumn } from "@/theme/layoutTokens";
@@ -23,6 +24,11 @@ export function TabScreen({ children }: TabScreenProps): ReactElement {
   const theme = useTheme();
   const deferredTheme = useDeferredValue(theme);
   const isPreloaded = useDeferredValue(true, false);
+  const { closeSheet } = useSheetHost();
+
+  // A notification tap can leave the tab while one of its sheets is open.
+  useEffect(() => (isFocused ? closeSheet : undefined), [isFocused, closeSheet]);
+
   return (
     <FocusScope style={[styles.screen, { paddingTop: top }]}>
       <ThemeContext value={isFocused ? theme : deferredTheme}>

@@ -30,11 +30,7 @@ export function UndoSnackbar(): ReactElement {
 
   return (
     <Snackbar
-      message={
-        entry && !isEditorOpen
-          ? formatUndoMessage(entry, (date) => formatShortDate(date, today))
-          : null
-      }
+      message={entry && !isEditorOpen ? formatUndoMessage(entry, today, formatShortDate) : null}
       action={{ label: "Undo", onPress: () => void undoCommand() }}
     />
   );

@@ -1,4 +1,5 @@
 import type { LocalDate } from "@/domain/localDate";
+import { listSeriesDates } from "@/domain/recurrence";
 import { isSeriesHead } from "@/domain/task";
 import { truncateText } from "@/domain/text";
 import type { UndoEntry } from "@/state/UndoStack";
@@ -7,13 +8,20 @@ const MAX_QUOTED_TITLE_LENGTH = 40;
 
 export function formatUndoMessage(
   { command, changeSet }: UndoEntry,
-  formatDate: (date: LocalDate) => string,
+  today: LocalDate,
+  formatDate: (date: LocalDate, today: LocalDate) => string,
 ): string {
   const title = `“${truncateText(changeSet.before[0]?.title ?? "", MAX_QUOTED_TITLE_LENGTH)}”`;
-  const head = changeSet.after.find(isSeriesHead);
-  if (command === "truncate" && head?.repeatEndDate) {
-    return `Deleted ${title} after ${formatDate(head.repeatEndDate)}`;
-  }
   const summary = `${command === "complete" ? "Completed" : "Deleted"} ${title}`;
-  return head ? `${summary} · Next: ${formatDate(head.dueDate)}` : summary;
+  const head = changeSet.after.find(isSeriesHead);
+  if (head === undefined) {
+    return summary;
+  }
+  if (command === "truncate" && head.repeatEndDate !== null) {
+    return `${summary} after ${formatDate(head.repeatEndDate, today)}`;
+  }
+  const skipsToday =
+    head.dueDate > today &&
+    changeSet.before.some((task) => listSeriesDates(task, { start: today, end: today }).length > 0);
+  return `${summary}\nNext: ${formatDate(head.dueDate, today)}${skipsToday ? " (skips today)" : ""}`;
 }

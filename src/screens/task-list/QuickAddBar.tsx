@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { View, type TextInput } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
@@ -19,6 +19,7 @@ import {
   spacingScale,
 } from "@/theme/layoutTokens";
 
+import { KeyboardSpacer } from "./KeyboardSpacer";
 import { FLOATING_CONTROLS_MARGIN, useTabBarHeight } from "../common/floatingLayout";
 import { useEditorNavigation } from "../common/useEditorNavigation";
 
@@ -29,11 +30,15 @@ export function QuickAddBar(): ReactElement {
   const { openNewTask } = useEditorNavigation();
   const tabBarHeight = useTabBarHeight();
   const inputRef = useRef<TextInput>(null);
+  const [isInputFocused, setIsInputFocused] = useState(false);
   const text = useStore(editing.store, (state) => state.quickAddText);
   const { fields, errors } = validateDraft(createDraft(text, useToday()));
   const hasText = text.trim() !== "";
 
   async function submitText(): Promise<void> {
+    if (!hasText) {
+      inputRef.current?.blur();
+    }
     if (fields === null) {
       return;
     }
@@ -49,37 +54,42 @@ export function QuickAddBar(): ReactElement {
   }
 
   return (
-    <KeyboardStickyView offset={{ opened: tabBarHeight }} style={styles.bar}>
-      <View style={styles.field}>
-        {hasText && errors.title !== undefined && (
-          <FieldMessage message={errors.title} style={styles.error} />
-        )}
-        <View style={centeredRow}>
-          <ThemedTextInput
-            ref={inputRef}
-            aria-label="Add a task for today"
-            placeholder="Add a task for today"
-            value={text}
-            onChangeText={(quickAddText) => editing.setQuickAddText(quickAddText)}
-            onSubmitEditing={() => void submitText()}
-            submitBehavior="submit"
-            enterKeyHint="done"
-            style={styles.input}
-          />
-          {hasText && (
-            <IconButton
-              label="Add for today"
-              icon="arrow-up"
-              iconColor="primary"
-              disabled={fields === null}
-              onPress={() => void submitText()}
-              style={styles.submitButton}
-            />
+    <>
+      {isInputFocused && <KeyboardSpacer />}
+      <KeyboardStickyView offset={{ opened: tabBarHeight }} style={styles.bar}>
+        <View style={styles.field}>
+          {hasText && errors.title !== undefined && (
+            <FieldMessage message={errors.title} style={styles.error} />
           )}
+          <View style={centeredRow}>
+            <ThemedTextInput
+              ref={inputRef}
+              aria-label="Add a task for today"
+              placeholder="Add a task for today"
+              value={text}
+              onChangeText={(quickAddText) => editing.setQuickAddText(quickAddText)}
+              onSubmitEditing={() => void submitText()}
+              onFocus={() => setIsInputFocused(true)}
+              onBlur={() => setIsInputFocused(false)}
+              submitBehavior="submit"
+              enterKeyHint="done"
+              style={styles.input}
+            />
+            {hasText && (
+              <IconButton
+                label="Add for today"
+                icon="arrow-up"
+                iconColor="primary"
+                disabled={fields === null}
+                onPress={() => void submitText()}
+                style={styles.submitButton}
+              />
+            )}
+          </View>
         </View>
-      </View>
-      <AddTaskButton onPress={() => openNewTask(toLocalDate(new Date()), "quickAdd")} />
-    </KeyboardStickyView>
+        <AddTaskButton onPress={() => openNewTask(toLocalDate(new Date()), "quickAdd")} />
+      </KeyboardStickyView>
+    </>
   );
 }
 

@@ -5,7 +5,6 @@ import { ScreenHeader } from "@/components/ScreenHeader";
 import { useDateFormatter } from "@/format/DateFormatter";
 import { useToday } from "@/state/runtimeHooks";
 
-import { KeyboardSpacer } from "./KeyboardSpacer";
 import { ProgressLine } from "./ProgressLine";
 import { QuickAddBar } from "./QuickAddBar";
 import { TaskListBanners } from "./TaskListBanners";
@@ -23,13 +22,14 @@ export function TaskListScreen(): ReactElement {
   const { formatDateHeading } = useDateFormatter();
   const [collapsedKeys, setCollapsedKeys] = useState<readonly string[]>([]);
   const [showsCompleted, setShowsCompleted] = useState(false);
-  const [completedReveal, setCompletedReveal] = useState<RevealRequest | null>(null);
+  const [sectionReveal, setSectionReveal] = useState<RevealRequest | null>(null);
 
   const { dueSections, visibleSections } = useDueSections();
   const completedSection = useCompletedSection(showsCompleted);
   const savedTaskReveal = useSavedTaskReveal(
     (task) => `Saved to “${getSectionTitle(dueSections, task)}”`,
   );
+  const isLoadingCompleted = showsCompleted && completedSection === null;
   const sections = completedSection ? [...visibleSections, completedSection] : visibleSections;
 
   function toggleSection(key: string): void {
@@ -41,10 +41,11 @@ export function TaskListScreen(): ReactElement {
   function toggleCompleted(): void {
     setShowsCompleted(!showsCompleted);
     setCollapsedKeys((keys) => keys.filter((key) => key !== "completed"));
-    setCompletedReveal({
-      itemKey: "completed",
+    // Hiding the section returns to the top, instead of leaving the list at its end.
+    setSectionReveal({
+      itemKey: showsCompleted ? (visibleSections[0]?.key ?? "") : "completed",
       alignment: "start",
-      onHandled: () => setCompletedReveal(null),
+      onHandled: () => setSectionReveal(null),
     });
   }
 
@@ -65,11 +66,10 @@ export function TaskListScreen(): ReactElement {
         items={buildSectionItems(sections, collapsedKeys)}
         collapsesOnToggle
         drawDistance={DRAW_DISTANCE}
-        revealRequest={savedTaskReveal ?? (completedSection && completedReveal)}
+        revealRequest={savedTaskReveal ?? (isLoadingCompleted ? null : sectionReveal)}
         emptyState={<TaskListEmptyState />}
         onToggleSection={toggleSection}
       />
-      <KeyboardSpacer />
       <QuickAddBar />
     </>
   );

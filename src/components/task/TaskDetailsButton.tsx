@@ -14,7 +14,7 @@ import { Touchable } from "../Touchable";
 
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete" }];
 
-type TaskSummaryProps = {
+type TaskDetailsButtonProps = {
   task: Task;
   /** Null where the list's heading already gives the date. */
   dateLabel: string | null;
@@ -30,14 +30,14 @@ function getDueColor(isChecked: boolean, isOverdue: boolean): ColorName {
 }
 
 /** The title and the details of a task, as one button. */
-export function TaskSummary({
+export function TaskDetailsButton({
   task,
   dateLabel,
   isChecked,
   isOverdue,
   onPress,
   onDelete,
-}: TaskSummaryProps): ReactElement {
+}: TaskDetailsButtonProps): ReactElement {
   const { formatTime } = useDateFormatter();
   const notesPreview = getFirstLine(task.notes ?? "");
   const dueLabel = [dateLabel, task.dueTime && formatTime(task.dueTime)].filter(Boolean).join(", ");
@@ -84,11 +84,13 @@ export function TaskSummary({
             </ThemedText>
           )}
           {hasReminder && <Icon name="notifications-outline" color="textSecondary" size="xs" />}
-          {isInSeries && <Icon name="repeat" color="textSecondary" size="xs" />}
-          {repeatLabel !== "" && (
-            <ThemedText variant="caption" color="textSecondary">
-              {repeatLabel}
-            </ThemedText>
+          {isInSeries && (
+            <View style={styles.repeat}>
+              <Icon name="repeat" color="textSecondary" size="xs" />
+              <ThemedText variant="caption" color="textSecondary">
+                {repeatLabel}
+              </ThemedText>
+            </View>
           )}
         </View>
       )}
@@ -105,5 +107,6 @@ const styles = StyleSheet.create({
     paddingEnd: spacingScale.md,
   },
   doneTitle: { textDecorationLine: "line-through" },
+  repeat: { ...centeredRow, gap: spacingScale.xs },
   details: { ...centeredRow, flexWrap: "wrap", columnGap: 6 },
 });
