@@ -47,6 +47,7 @@ function createPlatformProject(platform) {
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: "100%",
   projects: [
     createNodeProject("logic", [LOGIC_TESTS], "Europe/London"),
     ...DATE_TEST_TIME_ZONES.map((timeZone) => createNodeProject(timeZone, DATE_TESTS, timeZone)),

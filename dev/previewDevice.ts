@@ -9,6 +9,7 @@ export const previewDevice: Device = {
   editorPresentation: "transparentModal",
   isModalFullScreen: true,
   tabRole: "tab",
+  listKeyboardProps: {},
   getRegionalSettings,
 
   applyTheme(_theme, backgroundColor) {

@@ -1,6 +1,13 @@
 import which from "which";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome", "chrome"];
+/** The headless shell is first, because it opens a page faster than the full browser. */
+const EXECUTABLE_NAMES = [
+  "chromium-headless-shell",
+  "chromium",
+  "chromium-browser",
+  "google-chrome",
+  "chrome",
+];
 
 /** Returns the path of the executable in `CHROMIUM_PATH`, or else of a Chromium on `PATH`. */
 export function findChromium(): string {

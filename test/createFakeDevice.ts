@@ -14,6 +14,7 @@ export function createFakeDevice(overrides: Partial<RegionalSettings> = {}) {
     editorPresentation: "modal",
     isModalFullScreen: true,
     tabRole: "tab",
+    listKeyboardProps: {},
     getRegionalSettings: jest.fn(() => ({ ...regionalSettings })),
     applyTheme: jest.fn(),
     hideSplashScreen: jest.fn(),

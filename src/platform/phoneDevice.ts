@@ -20,6 +20,7 @@ export const phoneDevice: Device = {
   editorPresentation: "modal",
   isModalFullScreen: Platform.OS === "android",
   tabRole: Platform.OS === "ios" ? "button" : "tab",
+  listKeyboardProps: { keyboardShouldPersistTaps: "handled", keyboardDismissMode: "on-drag" },
 
   getRegionalSettings,
   applyTheme(theme, backgroundColor) {

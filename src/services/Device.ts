@@ -1,4 +1,4 @@
-import type { HostInstance } from "react-native";
+import type { HostInstance, ScrollViewProps } from "react-native";
 
 import type { WeekStart } from "@/domain/localDate";
 import type { ThemePreference } from "@/domain/settings";
@@ -23,6 +23,11 @@ export interface Device {
   readonly isModalFullScreen: boolean;
   /** VoiceOver has no trait for "tab". */
   readonly tabRole: "tab" | "button";
+  /** How a list treats the on-screen keyboard. In a browser, the list rejects these props. */
+  readonly listKeyboardProps: Pick<
+    ScrollViewProps,
+    "keyboardShouldPersistTaps" | "keyboardDismissMode"
+  >;
 
   getRegionalSettings(): RegionalSettings;
   /** Applies `theme` to native dialogs and `backgroundColor` to the root view. */

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from "react-native";
 import { useStore } from "zustand";
 
 import { ThemedText } from "@/components/ThemedText";
+import { useServices } from "@/services/Services";
 import { useHeldValue } from "@/state/useHeldValue";
 import { FLOATING_BUTTON_SIZE, SCREEN_MARGIN, spacingScale } from "@/theme/layoutTokens";
 
@@ -40,6 +41,7 @@ export function VirtualizedTaskList({
   emptyState,
   onToggleSection,
 }: VirtualizedTaskListProps): ReactElement {
+  const { device } = useServices();
   const listRef = useRef<LegendListRef>(null);
   const [transitions] = useState(() => new RowTransitions());
   const actions = useTaskActions(transitions, collapsesOnToggle);
@@ -78,8 +80,7 @@ export function VirtualizedTaskList({
       // A jump renders only the rows that it shows.
       drawDistance={isRevealing ? 0 : drawDistance}
       estimatedItemSize={ESTIMATED_ITEM_HEIGHT}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...device.listKeyboardProps}
       ListHeaderComponent={header}
       style={styles.list}
       contentContainerStyle={styles.content}
