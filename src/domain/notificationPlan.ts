@@ -5,8 +5,8 @@ import type { ReminderOffset, Task } from "./task";
 import { compareStrings } from "./taskOrder";
 
 /** iOS keeps at most 64 pending notifications for an app. */
-export const MAX_NOTIFICATION_COUNT = 50;
-export const MAX_NOTIFICATIONS_PER_SERIES = 14;
+const MAX_NOTIFICATION_COUNT = 50;
+const MAX_NOTIFICATIONS_PER_SERIES = 14;
 
 /** Today's reminder may have passed, and so may tomorrow's when its offset crosses midnight. */
 const MAX_ELAPSED_OCCURRENCE_COUNT = 2;
