@@ -1,7 +1,13 @@
 import type { ChangeSet } from "@/domain/changeSet";
 import { isDateInRange, type DateRange } from "@/domain/localDate";
 import type { Settings } from "@/domain/settings";
-import { getCalendarDate, isSeriesHead, createTaskValidator, type Task } from "@/domain/task";
+import {
+  getCalendarDate,
+  isSeriesHead,
+  createTaskValidator,
+  taskFieldsSchema,
+  type Task,
+} from "@/domain/task";
 import { matchesFilter, sortTasks, type TaskFilter } from "@/domain/taskFilter";
 import type { Repository, ScheduledNotification } from "@/services/Repository";
 
@@ -48,6 +54,7 @@ export class InMemoryRepository implements Repository {
   ) {
     this.writeFailure.throwIfArmed();
     const changeSet = buildChangeSet(this.tasks.filter((task) => taskIds.includes(task.id)));
+    changeSet.after.forEach((task) => taskFieldsSchema.parse(task));
     if (!changeSet.after.every(createTaskValidator())) {
       throw new Error("CHECK constraint failed: Task");
     }

@@ -9,8 +9,6 @@ export type Instant = string;
 export type LocalDateTime = { date: LocalDate; time: LocalTime };
 
 export const MS_PER_MINUTE = 60_000;
-export const INSTANT_PATTERN =
-  /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d+)?Z$/;
 export const LOCAL_TIME_PATTERN = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 /** Returns the date of `instant` in the device's time zone. */

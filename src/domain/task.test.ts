@@ -15,6 +15,7 @@ test.each([
   ["an unlisted reminderOffsetMin", { ...DENTIST, reminderOffsetMin: 10 }],
   ["repeatAnchorDay 32", { ...RENT, repeatAnchorDay: 32 }],
   ["a createdAt with no time", { ...MILK, createdAt: "2027-01-07" }],
+  ["a createdAt on February 30", { ...MILK, createdAt: "2027-02-30T00:00:00.000Z" }],
   ["an open task with completedAt", { ...MILK, completedAt: NOW }],
   ["a done task without completedAt", { ...TRAIN, completedAt: null }],
   ["a done series head", { ...PILL, status: "done", completedAt: NOW }],

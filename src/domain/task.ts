@@ -1,7 +1,7 @@
 import { z } from "zod/v3";
 
 import { isLocalDate, type LocalDate } from "./localDate";
-import { INSTANT_PATTERN, LOCAL_TIME_PATTERN, toLocalDate } from "./localTime";
+import { LOCAL_TIME_PATTERN, toLocalDate } from "./localTime";
 import { memoize } from "./memoize";
 import { isWithinLength } from "./text";
 
@@ -18,8 +18,8 @@ export type ReminderOffset = (typeof REMINDER_OFFSETS)[number];
 export const reminderOffsetSchema = z.custom<ReminderOffset>((value) =>
   REMINDER_OFFSETS.some((offset) => offset === value),
 );
-// `z.string().datetime()` compiles its pattern on every call.
-export const instantSchema = z.string().regex(INSTANT_PATTERN);
+// `z.string().datetime()` compiles this pattern on every call.
+export const instantSchema = z.string().regex(z.datetimeRegex({}));
 const localDateSchema = z.string().refine(isLocalDate, "Choose a date from 1900 to 2999");
 const INTERVAL_MESSAGE = `Enter a number from 1 to ${MAX_REPEAT_INTERVAL}`;
 

@@ -109,7 +109,7 @@ export class AppRuntime {
   /** The editor covers the snackbar, so it shows errors itself while it is open. */
   private setErrorMessage(message: string | null): void {
     if (this.editing.store.getState().isEditorOpen) {
-      this.editing.store.setState({ errorMessage: message });
+      this.editing.setErrorMessage(message);
     } else if (message === null) {
       this.notices.dismiss();
     } else {

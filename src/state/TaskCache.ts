@@ -62,9 +62,7 @@ export class TaskCache {
   }
 
   findTask(taskId: string): Task | undefined {
-    return this.getCachedLists()
-      .flatMap(([, tasks]) => tasks ?? [])
-      .find((task) => task.id === taskId);
+    return this.listCachedTasks().find((task) => task.id === taskId);
   }
 
   applyChangeSet(changeSet: ChangeSet): void {
@@ -98,12 +96,15 @@ export class TaskCache {
   }
 
   removeDoneTasks(): void {
-    const cachedTasks = this.getCachedLists().flatMap(([, tasks]) => tasks ?? []);
     this.applyChangeSet({
-      before: cachedTasks.filter((task) => task.status === "done"),
+      before: this.listCachedTasks().filter((task) => task.status === "done"),
       after: [],
     });
     void this.invalidate(DONE_DATES_KEY);
+  }
+
+  private listCachedTasks(): Task[] {
+    return this.getCachedLists().flatMap(([, tasks]) => tasks ?? []);
   }
 
   private getCachedLists(): [QueryKey, readonly Task[] | undefined][] {

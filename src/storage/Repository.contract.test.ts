@@ -145,7 +145,7 @@ describe.each([
     test.each([
       ["a duplicate id", { ...DENTIST, id: PILL.id }, /Task\.id/],
       ["a second head of a series", successor, /Task\.seriesId/],
-      ["an invalid task", { ...DENTIST, title: "" }, /CHECK constraint failed/],
+      ["an invalid task", { ...DENTIST, title: "" }, /title/],
     ])("stores no part of a change set with %s", async (_description, task, expectedError) => {
       const commit = repository.commitChangeSet([], () => ({
         before: [MILK],
